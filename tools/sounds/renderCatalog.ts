@@ -1,0 +1,43 @@
+import {join, resolve} from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {parseArgs} from 'node:util';
+import {renderRecipe} from './master';
+import {saveSound} from './output/catalog';
+import {writeOutputFile} from './output/files';
+import {encodeLoop} from './output/mp3';
+import {RECIPES} from './recipes';
+
+const USAGE =
+  'Usage: npm --prefix tools run sounds -- RECORDINGS_DIRECTORY [ID...] [--preview OUTPUT_DIRECTORY]';
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** npm runs scripts in tools/, but relative arguments start at the caller. */
+function resolveArgument(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', path);
+}
+
+const {
+  values: {preview},
+  positionals: [recordingsArgument, ...ids],
+} = parseArgs({allowPositionals: true, options: {preview: {type: 'string'}}});
+const unknownIds = ids.filter(id => !RECIPES.some(recipe => recipe.id === id));
+if (!recordingsArgument || unknownIds.length > 0) {
+  console.error(
+    recordingsArgument ? `Unknown ID: ${unknownIds.join(', ')}` : USAGE,
+  );
+  process.exit(2);
+}
+
+for (const recipe of RECIPES.filter(
+  ({id}) => ids.length === 0 || ids.includes(id),
+)) {
+  const mp3 = await encodeLoop(
+    await renderRecipe(recipe, resolveArgument(recordingsArgument)),
+  );
+  if (preview) {
+    writeOutputFile(join(resolveArgument(preview), `${recipe.id}.mp3`), mp3);
+  } else {
+    saveSound(ROOT_DIRECTORY, RECIPES, recipe, mp3);
+  }
+  console.log(`${recipe.id}: ${recipe.durationSec} s, ${mp3.length} bytes`);
+}
