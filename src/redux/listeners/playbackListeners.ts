@@ -1,0 +1,167 @@
+import {isInProgress} from '../../domain/downloads/download';
+import {getSound} from '../../domain/library/catalog';
+import {getTimerEndMs} from '../../domain/sleepTimer/sleepTimer';
+import {getNextBoundaryMs} from '../../domain/time/timeWindow';
+import type {
+  AudioEngine,
+  AudioEngineEvent,
+} from '../../services/audioEngine/AudioEngine';
+import {selectNowMs} from '../selectors/app';
+import {
+  selectAvailableSources,
+  selectDownloadState,
+} from '../selectors/downloads';
+import {selectPlaybackPlan, selectSleepTimer} from '../selectors/playback';
+import {timeAdvanced} from '../slice/appSlice';
+import {downloadsRemoved} from '../slice/downloadsSlice';
+import {
+  deferredPlaybackAbandoned,
+  focusSoundEnded,
+  headphonesDisconnected,
+  interruptionBegan,
+  interruptionEnded,
+  playableLayersExhausted,
+  playbackFailed,
+  playbackPaused,
+  playbackStarted,
+  playbackStopped,
+  soundDecodeFailed,
+} from '../slice/playbackSlice';
+import {sleepTimerExpired} from '../slice/sleepTimerSlice';
+import {toastShown} from '../slice/toastSlice';
+import type {AppThunk} from '../store';
+import {resumePlayback} from '../thunks/playback';
+import type {ListenerContext} from './ListenerContext';
+
+const OUTPUT_FAILURE_MESSAGE =
+  'Sound isn’t available right now. Tap Play to try again.';
+
+function endExpiredSchedules(timeMs: number): AppThunk {
+  return (dispatch, getState) => {
+    const timer = selectSleepTimer(getState());
+    if (timer && getTimerEndMs(timer) <= timeMs) {
+      dispatch(sleepTimerExpired());
+    }
+    const {focusWindows} = getState().playback;
+    if (focusWindows && getNextBoundaryMs(focusWindows, timeMs) === null) {
+      dispatch(focusSoundEnded());
+    }
+  };
+}
+
+function reportDecodeFailure(soundId: string): AppThunk {
+  return dispatch => {
+    const {title, bundled} = getSound(soundId);
+    dispatch(
+      bundled ? soundDecodeFailed(soundId) : downloadsRemoved([soundId]),
+    );
+    const nextStep = bundled
+      ? 'Try again, or pick another sound.'
+      : 'Download it again.';
+    dispatch(toastShown({message: `${title} couldn’t be played. ${nextStep}`}));
+  };
+}
+
+function handleEngineEvent(event: AudioEngineEvent): AppThunk {
+  return dispatch => {
+    switch (event.type) {
+      case 'interruptionBegan':
+        dispatch(interruptionBegan());
+        break;
+      case 'interruptionEnded':
+        // The audio clock stood still, so the sleep timer may have run out unnoticed.
+        dispatch(timeAdvanced());
+        dispatch(interruptionEnded({mayResume: event.mayResume}));
+        break;
+      case 'headphonesDisconnected':
+        dispatch(headphonesDisconnected());
+        break;
+      case 'remoteCommand':
+        if (event.command === 'play') {
+          dispatch(resumePlayback());
+        } else {
+          dispatch(
+            event.command === 'pause' ? playbackPaused() : playbackStopped(),
+          );
+        }
+        break;
+      case 'scheduleEnded':
+        dispatch(endExpiredSchedules(event.endMs));
+        break;
+      case 'decodeFailed':
+        dispatch(reportDecodeFailure(event.soundId));
+        break;
+      case 'outputFailed':
+        dispatch(playbackFailed());
+        dispatch(toastShown({message: OUTPUT_FAILURE_MESSAGE}));
+        break;
+    }
+  };
+}
+
+function settlePendingSelection(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const {pendingSelection} = state.playback;
+    if (!pendingSelection) {
+      return;
+    }
+    const soundIds = pendingSelection.layers.map(({soundId}) => soundId);
+    if (soundIds.some(soundId => selectAvailableSources(state).has(soundId))) {
+      dispatch(playbackStarted(pendingSelection));
+    } else if (
+      !soundIds.some(soundId =>
+        isInProgress(selectDownloadState(state, soundId)),
+      )
+    ) {
+      dispatch(deferredPlaybackAbandoned());
+    }
+  };
+}
+
+export function startPlaybackListeners(
+  context: ListenerContext,
+  audioEngine: AudioEngine,
+): void {
+  const {dispatch, getState, startListening} = context;
+
+  async function syncPlayback() {
+    const plan = selectPlaybackPlan(getState());
+    if (plan.status !== 'stopped' && plan.layers.length === 0) {
+      dispatch(playableLayersExhausted());
+      return;
+    }
+    try {
+      await audioEngine.applyPlan(plan);
+    } catch (error) {
+      dispatch(playbackFailed());
+      throw error;
+    }
+  }
+
+  context.registerSync({
+    selectInputs: state => [selectPlaybackPlan(state)],
+    sync: syncPlayback,
+    failureMessage: OUTPUT_FAILURE_MESSAGE,
+  });
+  audioEngine.subscribe(event => dispatch(handleEngineEvent(event)));
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.downloads.downloads !== previousState.downloads.downloads ||
+      state.playback.pendingSelection !==
+        previousState.playback.pendingSelection,
+    effect: () => dispatch(settlePendingSelection()),
+  });
+  startListening({
+    actionCreator: timeAdvanced,
+    effect: ({payload}) => dispatch(endExpiredSchedules(payload.nowMs)),
+  });
+  context.registerDeadline(state => {
+    const timer = selectSleepTimer(state);
+    return timer && getTimerEndMs(timer);
+  });
+  context.registerDeadline(state =>
+    getNextBoundaryMs(state.playback.focusWindows ?? [], selectNowMs(state)),
+  );
+}

@@ -1,0 +1,5 @@
+/** AsyncStorage implements this on the phone. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
