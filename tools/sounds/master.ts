@@ -13,12 +13,15 @@ const CEILING_DBTP = -5;
 const INFRASOUND_HZ = 20;
 
 /** Sets the loudness, limits the peaks and moves the seam to a steady passage. */
-export function masterLoop(loop: Stereo, targetLufs: number): Stereo {
-  const filtered = filterLoop(loop, highPass(INFRASOUND_HZ));
-  const limited = limitPeaks(
-    normalizeLoudness(filtered, targetLufs),
-    CEILING_DBTP,
-  );
+export function masterLoop(
+  loop: Stereo,
+  targetLufs: number,
+  ceilingDbtp = CEILING_DBTP,
+): Stereo {
+  const setLevel = (input: Stereo) =>
+    limitPeaks(normalizeLoudness(input, targetLufs), ceilingDbtp);
+  // The second pass restores the loudness that the first limiting removed.
+  const limited = setLevel(setLevel(filterLoop(loop, highPass(INFRASOUND_HZ))));
   const seamFrame = findSeamFrame(limited);
   return mapChannels(limited, channel =>
     sliceLoop(channel, seamFrame, channel.length),

@@ -1,5 +1,5 @@
 import type {Stereo} from './dsp/buffer';
-import type {Random} from './dsp/random';
+import type {LoopContext} from './dsp/context';
 
 export type Category = 'noise' | 'nature' | 'ambience' | 'music';
 
@@ -25,11 +25,8 @@ export const PUBLIC_DOMAIN = {
   licenceUrl: 'https://creativecommons.org/publicdomain/mark/1.0/',
 };
 
-export interface RenderContext {
-  /** The length of the loop to return: `durationSec` in frames. */
-  frameCount: number;
-  /** Seeded by the recipe's id. */
-  random: Random;
+/** `frameCount` is the recipe's duration, and its id seeds `random`. */
+export interface RenderContext extends LoopContext {
   recordingsDirectory: string;
 }
 

@@ -134,3 +134,12 @@ export function fadeEdges(
       getFadeGain(durationSec - timeSec, fadeOutSec),
   );
 }
+
+/** Blends the channels: `width` 1 changes nothing and 0 is mono. */
+export function narrowStereo(input: Stereo, width: number): Stereo {
+  return mapChannels(input, (channel, index) => {
+    const output = scaleMono(channel, (1 + width) / 2);
+    addMono(output, input[1 - index], 0, (1 - width) / 2);
+    return output;
+  });
+}

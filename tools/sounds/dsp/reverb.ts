@@ -5,12 +5,12 @@ import {
   generateMono,
   getRms,
   mapChannels,
-  scaleMono,
   toFrames,
   type Mono,
   type Stereo,
 } from './buffer';
 import {convolveLoop} from './convolution';
+import {normalizeEnergy} from './grain';
 import type {Random} from './random';
 
 export interface ReverbOptions {
@@ -42,10 +42,7 @@ function createImpulseResponse(
       state * Math.min(1, ageSec / BUILD_UP_SEC) * dbToGain(-60 * progress)
     );
   });
-  return scaleMono(
-    response,
-    1 / (getRms(response) * Math.sqrt(response.length)),
-  );
+  return normalizeEnergy(response);
 }
 
 /** Returns the loop plus its reverberation, which wraps around the seam. */

@@ -1,13 +1,14 @@
 import {gainToDb, getRms, sliceLoop, toFrames, type Stereo} from './buffer';
 
 const WINDOW_FRAME_COUNT = toFrames(0.25);
-const EDGE_FRAME_COUNT = toFrames(0.002);
-const SEARCH_STEP_FRAME_COUNT = toFrames(0.02);
+const EDGE_FRAME_COUNT = toFrames(0.005);
+const SEARCH_STEP_FRAME_COUNT = toFrames(0.01);
 /** Half of the catalog's limits, which leaves room for encoding. */
 const MAX_STEP_DB = 1.5;
 const MAX_DIP_DB = 1.5;
-/** The edge must be neither silent nor the attack of a note or a drop. */
-const EDGE_RANGE_DB = {min: -20, max: 3};
+/** The seam must be neither in a silence nor on the attack of a note. */
+const MAX_EDGE_DIP_DB = 15;
+const MAX_EDGE_RISE_DB = 2;
 
 function getLevelDb(loop: Stereo, start: number, frameCount: number): number {
   const levels = loop.map(channel =>
@@ -25,19 +26,24 @@ function getMedianLevelDb(loop: Stereo): number {
   return levels.sort((a, b) => a - b)[Math.floor(levels.length / 2)];
 }
 
-function isSteady(loop: Stereo, frame: number): boolean {
-  const beforeDb = getLevelDb(
-    loop,
-    frame - WINDOW_FRAME_COUNT,
-    WINDOW_FRAME_COUNT,
+/** The levels of the windows before and after `frame`. */
+function getLevelsAround(loop: Stereo, frame: number, frameCount: number) {
+  return [frame - frameCount, frame].map(start =>
+    getLevelDb(loop, start, frameCount),
   );
-  const afterDb = getLevelDb(loop, frame, WINDOW_FRAME_COUNT);
-  const edgeDb =
-    getLevelDb(loop, frame - EDGE_FRAME_COUNT, 2 * EDGE_FRAME_COUNT) - afterDb;
+}
+
+function isSteady(loop: Stereo, frame: number): boolean {
+  const [beforeDb, afterDb] = getLevelsAround(loop, frame, WINDOW_FRAME_COUNT);
+  const [edgeBeforeDb, edgeAfterDb] = getLevelsAround(
+    loop,
+    frame,
+    EDGE_FRAME_COUNT,
+  );
   return (
     Math.abs(afterDb - beforeDb) <= MAX_STEP_DB &&
-    edgeDb >= EDGE_RANGE_DB.min &&
-    edgeDb <= EDGE_RANGE_DB.max
+    afterDb - edgeAfterDb <= MAX_EDGE_DIP_DB &&
+    edgeAfterDb - edgeBeforeDb <= MAX_EDGE_RISE_DB
   );
 }
 
