@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {createTimeline} from './timeline';
+
+const OPTIONS = {durationSec: 16, phraseBarCounts: [4, 4]};
+
+test('bars have equal durations without rubato', () => {
+  const {getTimeSec} = createTimeline(OPTIONS);
+  assert.deepEqual([0, 1, 2.5].map(getTimeSec), [0, 2, 5]);
+});
+
+test('rubato lengthens the last bar of a phrase', () => {
+  const {getTimeSec} = createTimeline({...OPTIONS, rubato: 0.2});
+  const getBarSec = (bar: number) => getTimeSec(bar + 1) - getTimeSec(bar);
+  assert.ok(getBarSec(3) > 1.1 * getBarSec(1));
+});
+
+test('rubato keeps the duration of the loop', () => {
+  const {getTimeSec} = createTimeline({...OPTIONS, finalRubato: 0.4});
+  assert.equal(getTimeSec(8), 16);
+});
+
+test('originBar falls on time zero', () => {
+  const {getTimeSec} = createTimeline({...OPTIONS, originBar: 1});
+  assert.deepEqual([0, 1].map(getTimeSec), [-2, 0]);
+});
+
+test('dynamics return to their first value at the end of the loop', () => {
+  const {getDynamics} = createTimeline({...OPTIONS, dynamics: [1, 2]});
+  assert.deepEqual([0, 4, 6, 8].map(getDynamics), [1, 2, 1.5, 1]);
+});
