@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {soundIdSchema} from '../library/catalog';
+import {soundIdSchema, type Sound} from '../library/catalog';
 
 export const downloadSchema = v.variant('state', [
   v.object({
@@ -20,15 +20,28 @@ export type Download = v.InferOutput<typeof downloadSchema>;
 export type CompletedDownload = Extract<Download, {state: 'downloaded'}>;
 export type DownloadState = Download['state'] | 'none';
 
+/** `cellular` stands for any metered connection. */
 export type NetworkType = 'wifi' | 'cellular' | 'offline';
 export type NetworkRefusal = 'offline' | 'cellular';
+
+export function createCompletedDownload(sound: Sound): CompletedDownload {
+  const {id, fileName, sizeBytes, loopStartSec, durationSec} = sound;
+  return {
+    soundId: id,
+    state: 'downloaded',
+    localPath: fileName,
+    sizeBytes,
+    loopStartSec,
+    durationSec,
+  };
+}
 
 export function isInProgress(state: DownloadState): boolean {
   return state === 'queued' || state === 'downloading';
 }
 
 export function getNetworkRefusal(
-  networkType: NetworkType,
+  networkType: NetworkType | null,
   cellularDownloads: boolean,
 ): NetworkRefusal | null {
   if (networkType === 'offline') {

@@ -10,7 +10,7 @@ import {
 } from '../../domain/playback/soundSource';
 import type {RootState} from '../store';
 
-const selectDownloads = (state: RootState) => state.downloads.downloads;
+export const selectDownloads = (state: RootState) => state.downloads.downloads;
 
 export const selectIsOffline = (state: RootState) =>
   state.downloads.networkType === 'offline';
@@ -30,6 +30,13 @@ export function selectDownloadState(
       ?.state ?? 'none'
   );
 }
+
+export const selectFirstSoundIdInState = (
+  state: RootState,
+  downloadState: DownloadState,
+) =>
+  selectDownloads(state).find(download => download.state === downloadState)
+    ?.soundId;
 
 /** 0 for every sound but the active download, so that only its row re-renders. */
 export function selectDownloadPercent(

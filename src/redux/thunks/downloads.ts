@@ -5,7 +5,7 @@ import {downloadQueued} from '../slice/downloadsSlice';
 import {toastShown, type Toast} from '../slice/toastSlice';
 import type {AppThunk} from '../store';
 
-const REFUSAL_TOASTS: Record<NetworkRefusal, Toast> = {
+export const REFUSAL_TOASTS: Record<NetworkRefusal, Toast> = {
   offline: {message: 'You’re offline. This sound needs to download first.'},
   cellular: {
     message: 'Wi-Fi only — change in Settings',
