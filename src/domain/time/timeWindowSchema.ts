@@ -1,0 +1,6 @@
+import * as v from 'valibot';
+
+export const timeWindowSchema = v.object({
+  startMs: v.number(),
+  endMs: v.number(),
+});

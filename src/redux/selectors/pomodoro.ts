@@ -1,0 +1,50 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {isPomodoroLocked} from '../../domain/blocking/block';
+import {getSound} from '../../domain/library/catalog';
+import {getArtworkSoundId} from '../../domain/mixes/mix';
+import {getFocusedMs} from '../../domain/pomodoro/focusedTime';
+import {getPhaseAt, listScheduledPhases} from '../../domain/pomodoro/session';
+import type {TimeWindow} from '../../domain/time/timeWindow';
+import type {RootState} from '../store';
+import {selectNowMs} from './app';
+import {selectMixes} from './mixes';
+
+export type SessionStatus = 'idle' | 'running' | 'paused' | 'finished';
+
+export const selectDurations = (state: RootState) => state.focus.durations;
+export const selectFocusItem = (state: RootState) => state.focus.focusItem;
+export const selectSession = (state: RootState) => state.focus.session;
+
+export function selectSessionStatus(state: RootState): SessionStatus {
+  const session = selectSession(state);
+  if (!session) {
+    return 'idle';
+  }
+  if (!getPhaseAt(session, selectNowMs(state))) {
+    return 'finished';
+  }
+  return session.isPaused ? 'paused' : 'running';
+}
+
+export const selectIsPomodoroLocked = (state: RootState) =>
+  isPomodoroLocked(state.focus.block, selectNowMs(state));
+
+export const selectScheduledPhases = createSelector([selectSession], session =>
+  session ? listScheduledPhases(session) : [],
+);
+
+export const selectFocusedMs = (state: RootState, range: TimeWindow) =>
+  getFocusedMs(state.focus.focusLog, selectSession(state), range);
+
+export const selectFocusSound = createSelector(
+  [selectFocusItem, selectMixes],
+  (item, mixes) => {
+    if (item?.type === 'sound') {
+      return {title: getSound(item.id).title, artworkId: item.id};
+    }
+    const mix = mixes.find(({id}) => id === item?.id);
+    return mix
+      ? {title: mix.name, artworkId: getArtworkSoundId(mix.layers)}
+      : null;
+  },
+);
