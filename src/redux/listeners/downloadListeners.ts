@@ -95,7 +95,11 @@ async function downloadSound(
 ) {
   let failureMessage = `${sound.title} couldn’t be downloaded.`;
   try {
-    if ((await fileStorage.getFreeSpaceBytes()) < sound.sizeBytes) {
+    const freeSpaceBytes = await fileStorage.getFreeSpaceBytes();
+    if (signal.aborted) {
+      return;
+    }
+    if (freeSpaceBytes < sound.sizeBytes) {
       dispatch(downloadCancelled(sound.id));
       dispatch(toastShown(STORAGE_REFUSAL_TOAST));
       return;

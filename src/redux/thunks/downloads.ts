@@ -1,7 +1,7 @@
 import type {NetworkRefusal} from '../../domain/downloads/download';
 import routes from '../../constants/routes';
-import {selectNetworkRefusal} from '../selectors/downloads';
-import {downloadQueued} from '../slice/downloadsSlice';
+import {selectDownloads, selectNetworkRefusal} from '../selectors/downloads';
+import {downloadQueued, downloadsRemoved} from '../slice/downloadsSlice';
 import {toastShown, type Toast} from '../slice/toastSlice';
 import type {AppThunk} from '../store';
 
@@ -23,5 +23,14 @@ export function requestDownloads(soundIds: string[]): AppThunk<boolean> {
     }
     soundIds.forEach(soundId => dispatch(downloadQueued(soundId)));
     return true;
+  };
+}
+
+/** Also cancels the downloads that are in progress. */
+export function removeAllDownloads(): AppThunk {
+  return (dispatch, getState) => {
+    const soundIds = selectDownloads(getState()).map(({soundId}) => soundId);
+    dispatch(downloadsRemoved(soundIds));
+    dispatch(toastShown({message: 'All downloads removed'}));
   };
 }

@@ -1,0 +1,10 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  content: {
+    gap: spacing.margin,
+    padding: spacing.margin,
+    paddingTop: spacing.small,
+  },
+});
