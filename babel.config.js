@@ -1,6 +1,11 @@
 // The sound server of `npm run dev`.
 const DEVELOPMENT_SOUND_HOST = 'http://localhost:5173/sounds/normal';
 
+function getSoundHost() {
+  const {SOUND_HOST = ''} = process.env;
+  return SOUND_HOST;
+}
+
 function isHttpsUrl(value) {
   return URL.canParse(value) && value.startsWith('https://');
 }
@@ -27,7 +32,7 @@ function inlineSoundHost({types}, {soundHost, isRelease}) {
 }
 
 module.exports = api => {
-  const soundHost = api.cache.using(() => process.env.SOUND_HOST ?? '');
+  const soundHost = api.cache.using(getSoundHost);
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
