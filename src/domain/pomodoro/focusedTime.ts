@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type {TimeWindow} from '../time/timeWindow';
+import {MINUTE_MS} from '../time/units';
 import {listFocusWindows, type PomodoroSession} from './session';
 
 function clipWindows(windows: TimeWindow[], range: TimeWindow): TimeWindow[] {
@@ -9,6 +10,11 @@ function clipWindows(windows: TimeWindow[], range: TimeWindow): TimeWindow[] {
       endMs: Math.min(endMs, range.endMs),
     }))
     .filter(({startMs, endMs}) => startMs < endMs);
+}
+
+/** The whole minutes of `durationMs`, in seconds. */
+export function floorToMinuteSec(durationMs: number): number {
+  return Math.floor(durationMs / MINUTE_MS) * 60;
 }
 
 export function getDayStartMs(timeMs: number): number {

@@ -61,6 +61,11 @@ export function listFocusWindows(session: PomodoroSession): TimeWindow[] {
     .map(({startMs, endMs}) => ({startMs, endMs}));
 }
 
+export function getRemainingMs(phase: ScheduledPhase, nowMs: number): number {
+  // `nowMs` precedes `startMs` if the clock was set back.
+  return Math.max(0, phase.endMs - Math.max(nowMs, phase.startMs));
+}
+
 /** Null once the session has finished. */
 export function getPhaseAt(
   session: PomodoroSession,
@@ -74,10 +79,7 @@ export function getPhaseAt(
     return {...phase, remainingMs: phase.durationMs - session.phaseElapsedMs};
   }
   const phase = listScheduledPhases(session).find(({endMs}) => nowMs < endMs);
-  // `nowMs` precedes `startMs` if the clock was set back.
-  return phase
-    ? {...phase, remainingMs: phase.endMs - Math.max(nowMs, phase.startMs)}
-    : null;
+  return phase ? {...phase, remainingMs: getRemainingMs(phase, nowMs)} : null;
 }
 
 export function isSessionActive(

@@ -1,4 +1,8 @@
-import {getSelectionError} from '../../domain/blocking/appSelection';
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  getSelectionError,
+  listPackageNames,
+} from '../../domain/blocking/appSelection';
 import type {BlockSession} from '../../domain/blocking/block';
 import {isInsideWindows} from '../../domain/time/timeWindow';
 import type {RootState} from '../store';
@@ -20,6 +24,11 @@ export const selectAccessStatus = (state: RootState) =>
 export const selectBlockingPlatform = (state: RootState) =>
   state.blocking.platform;
 export const selectAppList = (state: RootState) => state.blocking.appList;
+
+export const selectPackageNames = createSelector(
+  [selectAppSelection],
+  listPackageNames,
+);
 
 export const selectSelectionError = (state: RootState) =>
   getSelectionError(selectAppSelection(state), selectBlockingPlatform(state));

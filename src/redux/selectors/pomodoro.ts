@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isPomodoroLocked} from '../../domain/blocking/block';
 import {getSound} from '../../domain/library/catalog';
 import {getArtworkSoundId} from '../../domain/mixes/mix';
-import {getFocusedMs} from '../../domain/pomodoro/focusedTime';
+import {getDayStartMs, getFocusedMs} from '../../domain/pomodoro/focusedTime';
 import {getPhaseAt, listScheduledPhases} from '../../domain/pomodoro/session';
 import type {TimeWindow} from '../../domain/time/timeWindow';
 import type {RootState} from '../store';
@@ -33,8 +33,25 @@ export const selectScheduledPhases = createSelector([selectSession], session =>
   session ? listScheduledPhases(session) : [],
 );
 
-export const selectFocusedMs = (state: RootState, range: TimeWindow) =>
+export const selectRunningPhase = (state: RootState) =>
+  selectScheduledPhases(state).find(({endMs}) => selectNowMs(state) < endMs);
+
+const selectFocusedMs = (state: RootState, range: TimeWindow) =>
   getFocusedMs(state.focus.focusLog, selectSession(state), range);
+
+/** The focus time from local midnight until `nowMs`. */
+export const selectTodayFocusedMs = (state: RootState, nowMs: number) =>
+  selectFocusedMs(state, {startMs: getDayStartMs(nowMs), endMs: nowMs});
+
+export function selectSessionFocusedMs(state: RootState): number {
+  const session = selectSession(state);
+  return session
+    ? selectFocusedMs(state, {
+        startMs: Date.parse(session.startedAt),
+        endMs: selectNowMs(state),
+      })
+    : 0;
+}
 
 export const selectFocusSound = createSelector(
   [selectFocusItem, selectMixes],

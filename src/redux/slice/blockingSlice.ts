@@ -6,7 +6,9 @@ import type {
 } from '../../domain/blocking/access';
 import {
   appSelectionSchema,
+  createPackageSelection,
   getSelectedCount,
+  listPackageNames,
   type AppSelection,
   type InstalledApp,
 } from '../../domain/blocking/appSelection';
@@ -41,6 +43,11 @@ const initialState: BlockingState = {
   enforcement: null,
   appList: {status: 'loading'},
 };
+
+function setPackageNames(state: BlockingState, packageNames: string[]) {
+  state.selection =
+    packageNames.length > 0 ? createPackageSelection(packageNames) : null;
+}
 
 const blockingSlice = createSlice({
   name: 'blocking',
@@ -77,6 +84,22 @@ const blockingSlice = createSlice({
     },
     appListLoaded(state, {payload: apps}: PayloadAction<InstalledApp[]>) {
       state.appList = {status: 'loaded', apps};
+      // Drops uninstalled apps, which the list could not deselect.
+      setPackageNames(
+        state,
+        listPackageNames(state.selection).filter(name =>
+          apps.some(({packageName}) => packageName === name),
+        ),
+      );
+    },
+    appToggled(state, {payload: packageName}: PayloadAction<string>) {
+      const packageNames = listPackageNames(state.selection);
+      setPackageNames(
+        state,
+        packageNames.includes(packageName)
+          ? packageNames.filter(other => other !== packageName)
+          : [...packageNames, packageName],
+      );
     },
     appListFailed(state) {
       state.appList = {status: 'failed'};
@@ -105,6 +128,7 @@ export const {
   appPickerRequested,
   appListRequested,
   appListLoaded,
+  appToggled,
   appListFailed,
   appsSelected,
   enforcementRetried,

@@ -1,0 +1,17 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, sizes, spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.round,
+    backgroundColor: colors.control,
+  },
+  narrow: {paddingHorizontal: spacing.gap},
+  text: {flexShrink: 1},
+});
