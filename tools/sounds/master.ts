@@ -20,11 +20,13 @@ export function masterLoop(
 ): Stereo {
   const setLevel = (input: Stereo) =>
     limitPeaks(normalizeLoudness(input, targetLufs), ceilingDbtp);
-  // The second pass restores the loudness that the first limiting removed.
-  const limited = setLevel(setLevel(filterLoop(loop, highPass(INFRASOUND_HZ))));
+  const limited = setLevel(filterLoop(loop, highPass(INFRASOUND_HZ)));
   const seamFrame = findSeamFrame(limited);
-  return mapChannels(limited, channel =>
-    sliceLoop(channel, seamFrame, channel.length),
+  // The second pass restores the loudness that the first limiting removed.
+  return setLevel(
+    mapChannels(limited, channel =>
+      sliceLoop(channel, seamFrame, channel.length),
+    ),
   );
 }
 

@@ -1,5 +1,6 @@
 import type {Stereo} from './dsp/buffer';
 import type {LoopContext} from './dsp/context';
+import type {BitrateKbps} from './output/mp3';
 
 export type Category = 'noise' | 'nature' | 'ambience' | 'music';
 
@@ -39,6 +40,8 @@ export interface Recipe {
   durationSec: number;
   /** Overrides the catalog's loudness target of -23 LUFS. */
   targetLufs?: number;
+  /** Overrides 160 kbit/s. Dense transients are the hardest case for MP3. */
+  bitrateKbps?: BitrateKbps;
   credits: Credit[];
   /** Returns one period of the loop, at any level. */
   render(context: RenderContext): Stereo | Promise<Stereo>;

@@ -105,12 +105,14 @@ export const LARGE_FIRE = fromMinetest(
     sourceUrl: getFreesoundUrl(17548),
   },
   {
-    fire_large: [[0.1, 8.3]],
     'fire_fire.1': [[0.1, 4.1]],
     'fire_fire.2': [[0.1, 4.2]],
     'fire_fire.3': [[0.1, 4.1]],
   },
 );
+export const MUFFLED_FIRE = selectPassages(LARGE_FIRE, {
+  fire_large: [[0.1, 8.3]],
+});
 export const STOVE = fromMinetest(
   {
     work: 'Wood stove',

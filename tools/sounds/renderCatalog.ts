@@ -34,9 +34,8 @@ if (!recordingsArgument || unknownIds.length > 0) {
 }
 
 for (const recipe of RECIPES.filter(({id}) => selectedIds.includes(id))) {
-  const mp3 = await encodeLoop(
-    await renderRecipe(recipe, resolveArgument(recordingsArgument)),
-  );
+  const loop = await renderRecipe(recipe, resolveArgument(recordingsArgument));
+  const mp3 = await encodeLoop(loop, recipe.bitrateKbps);
   if (preview) {
     writeOutputFile(join(resolveArgument(preview), `${recipe.id}.mp3`), mp3);
   } else {

@@ -17,6 +17,7 @@ export interface ResequenceOptions {
   pans?: number[];
   segmentSec?: Range;
   crossfadeSec?: number;
+  /** A wide range makes the timbre of a steady recording jump between segments. */
   speed?: Range;
   /** Keeps each segment's own level. By default all are made equally loud. */
   keepsLevels?: boolean;
@@ -48,7 +49,7 @@ export function resequence(
     pans = [-1, 1],
     segmentSec = [0.8, 1.8],
     crossfadeSec = 0.3,
-    speed = [0.9, 1.1],
+    speed = [0.95, 1.05],
     keepsLevels = false,
   }: ResequenceOptions = {},
 ): Stereo {

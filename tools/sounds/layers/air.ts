@@ -10,10 +10,16 @@ const BREEZE_SPECTRUM = fromOctaveBands([
 /** A gust reaches the right channel this much later than the left. */
 export const GUST_TRAVEL_SEC = 0.5;
 
+/** Wind speed from -1 to 1. It saturates, so that no one gust marks the loop. */
+export function createGusts(context: LoopContext, stepSec: number): Curve {
+  const turbulence = createTurbulence(context, stepSec);
+  return timeSec => 0.8 * Math.tanh(1.6 * turbulence(timeSec));
+}
+
 /** Air in distant foliage, louder and brighter while `gust` is high. */
 export function createBreeze(
   context: LoopContext,
-  gust: Curve = createTurbulence(context, 5),
+  gust: Curve = createGusts(context, 5),
 ): Stereo {
   return createMovingNoise(context, (timeSec, channelIndex) => {
     const strength = gust(timeSec - channelIndex * GUST_TRAVEL_SEC);

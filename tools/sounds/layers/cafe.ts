@@ -1,5 +1,5 @@
 import {fadeEdges, type Mono, type Stereo} from '../dsp/buffer';
-import {addTurbulence} from '../dsp/envelope';
+import {createDrift, modulateLevel} from '../dsp/envelope';
 import {
   bandPass,
   filterLoop,
@@ -114,27 +114,25 @@ export async function createCafeRoom(
     speed: [0.88, 1.04],
   });
   const nearVoices = resequence(context, murmur, {
-    pans: [-0.6, 0.6],
-    segmentSec: [1.3, 2.3],
-    speed: [0.93, 1.04],
+    pans: [-0.55, 0.55],
+    segmentSec: [1, 2.1],
+    crossfadeSec: 0.2,
+    speed: [0.93, 1.05],
   });
+  // The two tables take turns, and each has louder and softer phrases.
+  const turn = createDrift(context, 2.2);
+  const phrase = createDrift(context, 0.45);
+  const conversation = modulateLevel(
+    nearVoices,
+    (timeSec, channelIndex) =>
+      3 * (2 * channelIndex - 1) * turn(timeSec) + 2.5 * phrase(timeSec),
+  );
   const addRoom = (loop: Stereo, wetDb: number) =>
     addReverb(loop, random, {decaySec: 0.8, wetDb, dampingHz: 3500});
   return mixLayers(
-    [addRoom(filterLoop(crowd, lowPass(1900), lowShelf(300, 4)), 1), 0],
-    [
-      addRoom(
-        addTurbulence(
-          context,
-          filterLoop(nearVoices, highShelf(3000, -6), lowShelf(250, 2)),
-          3,
-          3,
-        ),
-        -9,
-      ),
-      nearVoicesLu,
-    ],
-    [addRoom(await createCrockery(context), -2), nearVoicesLu - 8],
+    [addRoom(filterLoop(crowd, lowPass(2400), lowShelf(300, 3)), 1), 0],
+    [addRoom(filterLoop(conversation, lowShelf(250, 2)), -11), nearVoicesLu],
+    [addRoom(await createCrockery(context), -2), nearVoicesLu - 10],
     [createRoomTone(context), -11],
   );
 }

@@ -16,7 +16,7 @@ import {SMALL_FIRE, loadClips} from '../recordings';
 
 /** Wood fibres that give way one after another: a run of tiny clicks. */
 function renderCrackleRun(random: Random): Mono {
-  const centerHz = random.logUniform(1500, 7000);
+  const centerHz = random.logUniform(2200, 8000);
   let startSec = 0;
   const clicks = Array.from({length: random.integer(1, 6)}, (): GrainPart => {
     startSec += random.exponential(0.022);
@@ -43,13 +43,13 @@ export async function createCrackles(
     0.09,
   );
   const renderSnap = () =>
-    resample(random.pick(recordedSnaps), random.logUniform(0.7, 1.45));
+    resample(random.pick(recordedSnaps), random.logUniform(0.85, 1.8));
   const activity = createTurbulence(context, 3);
   const listTimes = (rate: number) =>
     listPoissonTimes(context, timeSec => rate * 2.2 ** activity(timeSec));
 
   const fineCrackle = scatterGrains(context, {
-    timesSec: listTimes(snapsPerSec * 3),
+    timesSec: listTimes(snapsPerSec * 2.5),
     createGrain: () => renderCrackleRun(random),
     levelRangeDb: 18,
     pan: [-0.65, 0.65],
@@ -74,5 +74,5 @@ export async function createCrackles(
     levelRangeDb: 6,
     pan: [-0.4, 0.4],
   });
-  return mixLayers([fineCrackle, -4], [snaps, 0], [pops, -2]);
+  return mixLayers([fineCrackle, -6], [snaps, 0], [pops, -2]);
 }

@@ -1,4 +1,4 @@
-import type {Mono, Stereo} from '../dsp/buffer';
+import {narrowStereo, type Mono, type Stereo} from '../dsp/buffer';
 import type {LoopContext} from '../dsp/context';
 import {addTurbulence, createDrift, modulateLevel} from '../dsp/envelope';
 import {
@@ -136,11 +136,11 @@ export async function createRainfall(context: RenderContext): Promise<Stereo> {
     fromOctaveBands([-24, -11, -4, 0, -1, -6, -13, -22, -32, -44]),
   );
   const wash = resequence(context, await loadClips(context, STORM_RAIN), {
-    pans: [-0.9, 0.9],
-    speed: [0.82, 1.12],
+    pans: [-0.8, 0.8],
+    speed: [0.92, 1.06],
   });
   const hiss = resequence(context, await loadClips(context, FINE_RAIN), {
-    speed: [0.75, 1],
+    speed: [0.82, 0.9],
   });
   const drops = createDrops(
     context,
@@ -148,13 +148,13 @@ export async function createRainfall(context: RenderContext): Promise<Stereo> {
     22,
   );
   const rainfall = mixLayers(
-    [addTurbulence(context, roar, 3, 1.5), -9],
+    [narrowStereo(addTurbulence(context, roar, 3, 1.5), 0.6), -9],
     [filterLoop(wash, highPass(120)), 0],
     [addTurbulence(context, filterLoop(hiss, lowPass(9000)), 4, 2), -6],
-    [drops, -2],
+    [drops, -3],
   );
   return modulateLevel(
-    filterLoop(rainfall, highShelf(7000, -3)),
+    filterLoop(rainfall, highShelf(4000, -3)),
     timeSec => 0.8 * intensity(timeSec),
   );
 }

@@ -35,7 +35,7 @@ export function listBreaks(
   return listSpacedTimes(context, intervalSec).flatMap(waveTimeSec => {
     const direction = random.pick([-1, 1]);
     const waveLevelDb = -random.uniform(0, levelRangeDb);
-    const spacingSec = intervalSec[0] * random.uniform(0.1, 0.2);
+    const spacingSec = intervalSec[0] * random.uniform(0.14, 0.27);
     return [0, 1, 2].map(index => ({
       timeSec: waveTimeSec + spacingSec * (index + random.uniform(-0.2, 0.2)),
       levelDb: waveLevelDb - index * random.uniform(1.5, 5),

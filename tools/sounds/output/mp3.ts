@@ -7,18 +7,23 @@ import {
   type Stereo,
 } from '../dsp/buffer';
 
+export type BitrateKbps = 160 | 192;
+
 export const LOOP_PADDING_SEC = 0.5;
-const BITRATE_KBPS = 160;
+const DEFAULT_BITRATE_KBPS = 160;
 /** LAME's delay plus the decoder's. The phone's decoder does not trim it. */
 const CODEC_DELAY_FRAME_COUNT = 1105;
 
-export async function encodeMp3(audio: Stereo): Promise<Buffer> {
+export async function encodeMp3(
+  audio: Stereo,
+  bitrateKbps: BitrateKbps = DEFAULT_BITRATE_KBPS,
+): Promise<Buffer> {
   const encoder = await createMp3Encoder();
   encoder.configure({
     sampleRate: SAMPLE_RATE,
     outputSampleRate: SAMPLE_RATE,
     channels: 2,
-    bitrate: BITRATE_KBPS,
+    bitrate: bitrateKbps,
   });
   // The encoder reuses its output buffer, so the first part is copied.
   return Buffer.concat([
@@ -28,7 +33,10 @@ export async function encodeMp3(audio: Stereo): Promise<Buffer> {
 }
 
 /** Pads the loop with its own ends. Decoded, frame 0 is at LOOP_PADDING_SEC. */
-export function encodeLoop(loop: Stereo): Promise<Buffer> {
+export function encodeLoop(
+  loop: Stereo,
+  bitrateKbps?: BitrateKbps,
+): Promise<Buffer> {
   const paddingFrameCount = toFrames(LOOP_PADDING_SEC);
   return encodeMp3(
     mapChannels(loop, channel =>
@@ -38,5 +46,6 @@ export function encodeLoop(loop: Stereo): Promise<Buffer> {
         channel.length + 2 * paddingFrameCount,
       ),
     ),
+    bitrateKbps,
   );
 }

@@ -36,7 +36,7 @@ function renderPass(
   direction: number,
 ): Stereo {
   const speedMps = random.uniform(17, 27);
-  const roadDistanceM = random.uniform(28, 55);
+  const roadDistanceM = random.uniform(22, 42);
   const pitch = random.logUniform(0.8, 1.15);
   const pass = createMovingNoise(
     {frameCount: toFrames(PASS_SEC), random},
@@ -69,7 +69,7 @@ export const DISTANT_TRAFFIC: Recipe = {
   async render(context) {
     const {random} = context;
     const passes = createStereo(context.frameCount);
-    for (const startSec of listSpacedTimes(context, [2, 9])) {
+    for (const startSec of listSpacedTimes(context, [3, 10])) {
       const direction = random.pick([-1, 1]);
       addToLoop(passes, renderPass(random, TYRE_SPECTRUM, direction), {
         startSec,
@@ -85,7 +85,7 @@ export const DISTANT_TRAFFIC: Recipe = {
       pans: [-0.9, 0, 0.9],
       segmentSec: [2, 4],
       crossfadeSec: 1.5,
-      speed: [0.85, 1],
+      speed: [0.92, 1],
     });
     // The recording has crickets at 4.5 kHz.
     const cricketFilters = [
@@ -94,7 +94,7 @@ export const DISTANT_TRAFFIC: Recipe = {
       peakingEq(4200, -24, 1.2),
     ];
     return mixLayers(
-      [filterLoop(road, highPass(50), ...cricketFilters), -3],
+      [filterLoop(road, highPass(50), ...cricketFilters), -5],
       [
         addReverb(addTurbulence(context, passes, 0.8, 1.2), random, {
           decaySec: 1.6,

@@ -112,7 +112,12 @@ export const NIGHT_TRAIN: Recipe = {
     const fittings = scatterGrains(context, {
       timesSec: listPoissonTimes(context, timeSec => 3 * 8 ** sway(timeSec)),
       createGrain: () =>
-        renderBurst(random, 0.03, bandPass(random.pick([950, 1500, 2400]), 5)),
+        renderBurst(
+          random,
+          0.03,
+          bandPass(random.pick([950, 1500, 2400]), 5),
+          lowPass(4000),
+        ),
       levelRangeDb: 10,
     });
     return mixLayers(

@@ -1,15 +1,15 @@
-import {createTurbulence} from '../../dsp/envelope';
 import {bandPass, filterLoop, highShelf} from '../../dsp/filter';
 import {renderBurst} from '../../dsp/grain';
 import {mixLayers} from '../../dsp/loudness';
 import {addReverb} from '../../dsp/reverb';
 import {listPoissonTimes, scatterGrains} from '../../dsp/scatter';
+import {createGusts} from '../../layers/air';
 import {createCafeRoom} from '../../layers/cafe';
 import {RAIN_CREDITS, createRainfall} from '../../layers/rain';
 import type {Recipe} from '../../recipe';
 import {RESTAURANT_MURMUR} from '../../recordings';
 
-/** A quieter café, from a window seat with rain on the left. */
+/** A quieter café, from a window seat with drops tapping the glass. */
 export const RAINY_CAFE: Recipe = {
   id: 'rainy-cafe',
   title: 'Rainy café',
@@ -18,7 +18,7 @@ export const RAINY_CAFE: Recipe = {
   credits: [RESTAURANT_MURMUR.credit, ...RAIN_CREDITS],
   async render(context) {
     const {random} = context;
-    const gust = createTurbulence(context, 4);
+    const gust = createGusts(context, 4);
     const windowTaps = scatterGrains(context, {
       timesSec: listPoissonTimes(context, timeSec => 14 * 2.5 ** gust(timeSec)),
       createGrain: () =>
@@ -31,8 +31,8 @@ export const RAINY_CAFE: Recipe = {
       pan: [-0.8, 0.1],
     });
     return mixLayers(
-      [filterLoop(await createCafeRoom(context, -3), highShelf(2500, -4)), 0],
-      [filterLoop(await createRainfall(context), highShelf(3500, -7)), -1.5],
+      [filterLoop(await createCafeRoom(context, 2), highShelf(2500, -3)), 0],
+      [filterLoop(await createRainfall(context), highShelf(3500, -6)), -3.5],
       [addReverb(windowTaps, random, {decaySec: 0.6, wetDb: -8}), -11],
     );
   },

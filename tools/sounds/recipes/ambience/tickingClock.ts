@@ -19,7 +19,7 @@ export const TICKING_CLOCK: Recipe = {
   title: 'Ticking clock',
   category: 'ambience',
   durationSec: 52,
-  targetLufs: -24.2,
+  targetLufs: -24,
   credits: [CLOCK.credit],
   async render(context) {
     const {random} = context;
@@ -38,14 +38,14 @@ export const TICKING_CLOCK: Recipe = {
       );
       const caseModes = CASE_MODE_RATIOS.map(ratio => ({
         frequencyHz: [310, 262][pallet] * ratio,
-        decaySec: 0.22 / Math.sqrt(ratio),
+        decaySec: 0.26 / Math.sqrt(ratio),
         gain: random.uniform(0.7, 1) / ratio,
       }));
       addPointSource(
         clock,
         combineGrains(
           [resample(beat, [0.9, 0.78][pallet]), 0],
-          [renderModes(caseModes, 0.002), -6, 0.01],
+          [renderModes(caseModes, 0.004), -2, 0.01],
         ),
         {
           startSec: second + random.uniform(-0.004, 0.004),
@@ -58,7 +58,7 @@ export const TICKING_CLOCK: Recipe = {
       [
         addReverb(filterLoop(clock, highShelf(5000, -4)), random, {
           decaySec: 0.7,
-          wetDb: -4,
+          wetDb: -3,
           dampingHz: 3000,
         }),
         0,

@@ -1,5 +1,4 @@
 import {addToLoop, createStereo, type Mono} from '../../dsp/buffer';
-import {createTurbulence} from '../../dsp/envelope';
 import {mixLayers} from '../../dsp/loudness';
 import {
   listBellModes,
@@ -9,8 +8,8 @@ import {
 } from '../../dsp/modal';
 import type {Random} from '../../dsp/random';
 import {addReverb} from '../../dsp/reverb';
-import {listPoissonTimes} from '../../dsp/scatter';
-import {createBreeze} from '../../layers/air';
+import {listPoissonTimes, listSpacedTimes} from '../../dsp/scatter';
+import {createBreeze, createGusts} from '../../layers/air';
 import type {Recipe} from '../../recipe';
 
 /** D major pentatonic, in the order in which the tubes hang around the clapper. */
@@ -46,13 +45,15 @@ export const WIND_CHIMES: Recipe = {
   credits: [],
   render(context) {
     const {random} = context;
-    const gust = createTurbulence(context, 3.5);
+    const gust = createGusts(context, 3);
     const chimes = createStereo(context.frameCount);
     let tubeIndex = 0;
-    for (const swingSec of listPoissonTimes(
-      context,
-      timeSec => 0.85 * 2.6 ** gust(timeSec),
-    )) {
+    // The clapper keeps swinging slowly between gusts.
+    const swingTimesSec = [
+      ...listSpacedTimes(context, [1.5, 3.5]),
+      ...listPoissonTimes(context, timeSec => 0.45 * 4 ** gust(timeSec)),
+    ];
+    for (const swingSec of swingTimesSec) {
       let startSec = swingSec;
       let force = random.uniform(0.4, 0.8) * 1.25 ** gust(swingSec);
       for (

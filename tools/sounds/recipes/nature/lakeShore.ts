@@ -20,22 +20,22 @@ export const LAKE_SHORE: Recipe = {
   durationSec: 55,
   credits: [TRICKLE.credit, RIVER.credit],
   async render(context) {
-    const breaks = listBreaks(context, [1.8, 3.8], 7);
+    const breaks = listBreaks(context, [1.4, 4.4], 9);
     const followBreaks = (loop: Stereo, shape: SwellShape) =>
       modulateLevel(loop, createSwellEnvelope(context, breaks, shape));
     const trickle = await loadClips(context, TRICKLE);
     // Slower water sounds like larger bubbles.
     const slosh = resequence(context, await loadClips(context, RIVER), {
       pans: [-0.7, 0.7],
-      speed: [0.45, 0.7],
+      speed: [0.55, 0.7],
     });
     const splash = resequence(context, trickle, {
       pans: [-0.8, 0.8],
-      speed: [0.7, 1],
+      speed: [0.8, 1],
     });
     const drain = resequence(context, trickle, {speed: [0.95, 1.25]});
     const shore = mixLayers(
-      [followBreaks(slosh, {riseSec: 0.7, fallSec: 0.9, floorDb: -17}), 0],
+      [followBreaks(slosh, {riseSec: 0.7, fallSec: 0.9, floorDb: -14}), 0],
       [
         followBreaks(createBubbles(context, 14, [220, 700]), {
           riseSec: 0.3,
@@ -58,9 +58,9 @@ export const LAKE_SHORE: Recipe = {
           delaySec: 0.9,
           riseSec: 0.8,
           fallSec: 1.6,
-          floorDb: -18,
+          floorDb: -13,
         }),
-        -11,
+        -9,
       ],
     );
     return mixLayers(

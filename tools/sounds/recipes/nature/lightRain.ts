@@ -14,16 +14,17 @@ export const LIGHT_RAIN: Recipe = {
   title: 'Light rain',
   category: 'nature',
   durationSec: 49,
+  bitrateKbps: 192,
   credits: [FINE_RAIN.credit],
   async render(context) {
     const intensity = createDrift(context, 4);
     const hiss = resequence(context, await loadClips(context, FINE_RAIN), {
-      speed: [0.7, 1],
+      speed: [0.9, 1],
     });
     const patter = createDrops(context, listPoissonTimes(context, 320), 14);
     const nearDrops = createDrops(
       context,
-      listPoissonTimes(context, timeSec => 28 * 1.5 ** intensity(timeSec)),
+      listPoissonTimes(context, timeSec => 20 * 1.5 ** intensity(timeSec)),
       13,
     );
     return mixLayers(
@@ -32,7 +33,7 @@ export const LIGHT_RAIN: Recipe = {
         -3,
       ],
       [filterLoop(patter, lowPass(6500)), -2],
-      [nearDrops, 0],
+      [nearDrops, -2],
       [createEaveDrips(context), -9],
       [createBreeze(context), -12],
     );

@@ -1,4 +1,9 @@
-import {narrowStereo, type Stereo} from '../../dsp/buffer';
+import {
+  fadeEdges,
+  narrowStereo,
+  type Mono,
+  type Stereo,
+} from '../../dsp/buffer';
 import {
   addTurbulence,
   createSwellEnvelope,
@@ -6,10 +11,13 @@ import {
   type StereoCurve,
   type SwellShape,
 } from '../../dsp/envelope';
-import {filterLoop, lowPass} from '../../dsp/filter';
+import {bandPass, filterLoop, lowPass} from '../../dsp/filter';
+import {renderBurst} from '../../dsp/grain';
 import {mixLayers} from '../../dsp/loudness';
 import {createShapedNoise} from '../../dsp/noise';
+import type {Random} from '../../dsp/random';
 import {resequence} from '../../dsp/resequence';
+import {listPoissonTimes, scatterGrains} from '../../dsp/scatter';
 import {
   filterSpectrum,
   fromOctaveBands,
@@ -29,28 +37,46 @@ const SURF_SPECTRUM = fromOctaveBands([
   -32, -18, -9, -2, 0, 0, -2, -5, -10, -19,
 ]);
 
+/** One mass of falling water. Larger ones are lower and last longer. */
+function renderSlap(random: Random): Mono {
+  const centerHz = random.logUniform(280, 5000);
+  const decaySec = random.uniform(7, 16) / Math.sqrt(centerHz);
+  return fadeEdges(
+    renderBurst(random, decaySec, bandPass(centerHz, 0.9)),
+    decaySec / 12,
+    0,
+  );
+}
+
 /** Breaking water. It is brightest at its loudest, then darkens as it falls. */
 async function createCrash(
   context: RenderContext,
   envelope: StereoCurve,
 ): Promise<Stereo> {
   const splashes = resequence(context, await loadClips(context, RIVER), {
-    pans: [-1, -0.7, 0.7, 1],
-    speed: [0.55, 1.1],
+    speed: [0.7, 0.95],
   });
   const spray = resequence(context, await loadClips(context, FALLING_WATER), {
-    speed: [0.5, 0.9],
+    speed: [0.6, 0.7],
+  });
+  const slaps = scatterGrains(context, {
+    timesSec: listPoissonTimes(context, 70),
+    createGrain: () => renderSlap(context.random),
+    levelRangeDb: 13,
+    pan: [-1, 1],
   });
   const water = mixLayers(
-    [createShapedNoise(context, SURF_SPECTRUM), 0],
-    [splashes, -3],
-    [spray, -6],
+    [createShapedNoise(context, SURF_SPECTRUM), -1],
+    [slaps, 0],
+    [splashes, -2],
+    [createBubbles(context, 500, [250, 2500]), -7],
+    [spray, -4],
   );
   return filterSpectrum(
-    addTurbulence(context, water, 0.35, 2.5),
+    addTurbulence(context, water, 0.5, 3),
     (timeSec, channelIndex) => {
       const levelDb = envelope(timeSec, channelIndex);
-      const cutoffHz = 6000 * 2 ** (levelDb / 7);
+      const cutoffHz = 11000 * 2 ** (levelDb / 6);
       return frequencyHz => levelDb + getLowPassDb(frequencyHz, cutoffHz, 1);
     },
   );
@@ -72,7 +98,7 @@ export const OCEAN_WAVES: Recipe = {
     TRICKLE.credit,
   ],
   async render(context) {
-    const breaks = listBreaks(context, [7.5, 11.5], 4);
+    const breaks = listBreaks(context, [6.5, 12.5], 6);
     const getEnvelope = (shape: SwellShape) =>
       createSwellEnvelope(context, breaks, shape);
 
@@ -82,12 +108,12 @@ export const OCEAN_WAVES: Recipe = {
     );
     const crash = await createCrash(
       context,
-      getEnvelope({riseSec: 1.5, fallSec: 4.5, floorDb: -24}),
+      getEnvelope({riseSec: 1.1, fallSec: 3.3, floorDb: -24}),
     );
     const swash = resequence(context, await loadClips(context, FINE_RAIN), {
-      speed: [0.6, 0.95],
+      speed: [0.75, 0.85],
     });
-    const foam = createBubbles(context, 900, [2500, 11000]);
+    const foam = createBubbles(context, 600, [2500, 11000]);
     const backwash = resequence(context, await loadClips(context, TRICKLE), {
       pans: [-1, -0.5, 0.5, 1],
     });
@@ -108,11 +134,11 @@ export const OCEAN_WAVES: Recipe = {
           getEnvelope({
             delaySec: -0.2,
             riseSec: 2.8,
-            fallSec: 2.6,
+            fallSec: 1.8,
             floorDb: -17,
           }),
         ),
-        -7,
+        -8,
       ],
       [crash, 0],
       [
@@ -120,24 +146,24 @@ export const OCEAN_WAVES: Recipe = {
           addTurbulence(context, swash, 0.8, 2),
           getEnvelope({delaySec: 1.5, riseSec: 2, fallSec: 4.5, floorDb: -28}),
         ),
-        -7,
+        -8,
       ],
       [
         modulateLevel(
           foam,
           getEnvelope({delaySec: 2.8, riseSec: 2.5, fallSec: 5, floorDb: -26}),
         ),
-        -15,
+        -13,
       ],
       [
         modulateLevel(
           backwash,
           getEnvelope({delaySec: 4.5, riseSec: 3, fallSec: 3.5, floorDb: -22}),
         ),
-        -16,
+        -14,
       ],
-      [modulateLevel(farSurf, farBreaks), -13],
+      [modulateLevel(farSurf, farBreaks), -12],
     );
-    return narrowStereo(beach, 0.7);
+    return narrowStereo(beach, 0.62);
   },
 };

@@ -9,6 +9,7 @@ export const RAIN: Recipe = {
   category: 'nature',
   bundled: true,
   durationSec: 45,
+  bitrateKbps: 192,
   credits: RAIN_CREDITS,
   async render(context) {
     return mixLayers(

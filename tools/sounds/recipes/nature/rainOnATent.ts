@@ -1,6 +1,6 @@
 import type {Mono} from '../../dsp/buffer';
 import type {Range} from '../../dsp/context';
-import {createTurbulence, type Curve} from '../../dsp/envelope';
+import type {Curve} from '../../dsp/envelope';
 import {bandPass, filterLoop, highShelf, lowPass} from '../../dsp/filter';
 import {combineGrains, renderBurst} from '../../dsp/grain';
 import {mixLayers, type Layer} from '../../dsp/loudness';
@@ -9,6 +9,7 @@ import type {Random} from '../../dsp/random';
 import {resequence} from '../../dsp/resequence';
 import {addReverb} from '../../dsp/reverb';
 import {listPoissonTimes, scatterGrains} from '../../dsp/scatter';
+import {createGusts} from '../../layers/air';
 import type {Recipe} from '../../recipe';
 import {STORM_RAIN, loadClips} from '../../recordings';
 
@@ -60,10 +61,11 @@ export const RAIN_ON_A_TENT: Recipe = {
   title: 'Rain on a tent',
   category: 'nature',
   durationSec: 51,
+  bitrateKbps: 192,
   credits: [STORM_RAIN.credit],
   async render(context) {
     const {random} = context;
-    const gust = createTurbulence(context, 4);
+    const gust = createGusts(context, 4);
     const createPanels = (
       getRate: Curve,
       thumpDb: number,

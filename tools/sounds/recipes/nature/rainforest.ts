@@ -47,7 +47,7 @@ export const RAINFOREST: Recipe = {
         pans: [-0.8, 0.8],
         segmentSec: [1.5, 3],
         crossfadeSec: 0.6,
-        speed: [0.6, 1.05],
+        speed: [0.75, 1.05],
         keepsLevels: true,
       },
     );
@@ -74,7 +74,7 @@ export const RAINFOREST: Recipe = {
       levelRangeDb: 16,
     });
     const creek = resequence(context, await loadClips(context, RIVER), {
-      speed: [0.7, 0.9],
+      speed: [0.8, 0.9],
     });
     const addCanopy = (loop: Stereo, wetDb: number) =>
       addReverb(loop, random, {decaySec: 2, wetDb, preDelaySec: 0.05});
@@ -83,10 +83,10 @@ export const RAINFOREST: Recipe = {
         addTurbulence(context, filterLoop(insects, highShelf(5000, -4)), 7, 3),
         -1,
       ],
-      [addCanopy(filterLoop(farBirds, highPass(400)), -3), 0],
+      [addCanopy(filterLoop(farBirds, highPass(900)), -3), -4],
       [addCanopy(calls, -2), 1],
-      [addCanopy(drips, -9), -6],
-      [filterLoop(creek, lowPass(1500)), -7],
+      [addCanopy(drips, -9), -8],
+      [filterLoop(creek, lowPass(1500)), -11],
     );
   },
 };

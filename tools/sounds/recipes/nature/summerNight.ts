@@ -126,7 +126,7 @@ export const SUMMER_NIGHT: Recipe = {
       [createCrickets(context, 18, 4, createFieldCricket), -4],
       [createCrickets(context, 5, 0, createTreeCricket), -3],
       [addTurbulence(context, cicadas, 8, 3), -12],
-      [filterLoop(createBreeze(context), lowPass(900, 0.5)), -9],
+      [filterLoop(createBreeze(context), lowPass(900, 0.5)), -12],
     );
   },
 };

@@ -22,8 +22,8 @@ const ROLLS = [
     startSec: 4,
     speed: 0.8,
     cutoffHz: 1300,
-    attackSec: 0.25,
-    levelDb: 0,
+    attackSec: 0.6,
+    levelDb: -2,
     pan: -0.4,
   },
   {

@@ -10,7 +10,7 @@ import {mixLayers, type Layer} from '../../dsp/loudness';
 import {createMovingNoise} from '../../dsp/noise';
 import {resequence} from '../../dsp/resequence';
 import {fromOctaveBands} from '../../dsp/spectrum';
-import {GUST_TRAVEL_SEC} from '../../layers/air';
+import {GUST_TRAVEL_SEC, createGusts} from '../../layers/air';
 import type {Recipe} from '../../recipe';
 import {STORM_WIND, loadClips} from '../../recordings';
 
@@ -29,7 +29,7 @@ export const WIND: Recipe = {
   durationSec: 59,
   credits: [STORM_WIND.credit],
   async render(context) {
-    const gust = createTurbulence(context, 3.5);
+    const gust = createGusts(context, 3.5);
     const getStrength: StereoCurve = (timeSec, channelIndex) =>
       gust(timeSec - channelIndex * GUST_TRAVEL_SEC);
 

@@ -1,18 +1,13 @@
 import {fadeEdges, type Stereo} from '../../dsp/buffer';
 import type {LoopContext, Range} from '../../dsp/context';
-import {
-  createDrift,
-  createTurbulence,
-  modulateLevel,
-  type Curve,
-} from '../../dsp/envelope';
+import {createDrift, modulateLevel, type Curve} from '../../dsp/envelope';
 import {bandPass, filterLoop, lowPass} from '../../dsp/filter';
 import {renderBurst} from '../../dsp/grain';
 import {mixLayers, type Layer} from '../../dsp/loudness';
 import {resequence} from '../../dsp/resequence';
 import {addReverb} from '../../dsp/reverb';
 import {listPoissonTimes, scatterGrains} from '../../dsp/scatter';
-import {createBreeze} from '../../layers/air';
+import {createBreeze, createGusts} from '../../layers/air';
 import type {Recipe} from '../../recipe';
 import {STORM_WIND, loadClips} from '../../recordings';
 
@@ -36,7 +31,7 @@ function createLeaves(
   const leaves = scatterGrains(context, {
     timesSec: listPoissonTimes(
       context,
-      timeSec => 260 * 2.5 ** getStrength(timeSec),
+      timeSec => 170 * 2.5 ** getStrength(timeSec),
     ),
     createGrain: () =>
       fadeEdges(
@@ -48,12 +43,13 @@ function createLeaves(
         0.005,
         0,
       ),
-    levelRangeDb: 13,
+    levelRangeDb: 17,
     pan,
   });
   return modulateLevel(leaves, timeSec => 3 * getStrength(timeSec));
 }
 
+/** Three rustling trees nearby, and the same gusts in the wood behind them. */
 export const WIND_IN_TREES: Recipe = {
   id: 'wind-in-trees',
   title: 'Wind in trees',
@@ -61,14 +57,14 @@ export const WIND_IN_TREES: Recipe = {
   durationSec: 61,
   credits: [STORM_WIND.credit],
   async render(context) {
-    const gust = createTurbulence(context, 4.5);
+    const gust = createGusts(context, 3.5);
     const leaves = mixLayers(
       ...TREES.map((tree): Layer => [createLeaves(context, gust, tree), 0]),
     );
     const canopy = resequence(context, await loadClips(context, STORM_WIND), {
       segmentSec: [2, 4],
       crossfadeSec: 1,
-      speed: [1, 1.3],
+      speed: [1.1, 1.2],
     });
     return mixLayers(
       [
