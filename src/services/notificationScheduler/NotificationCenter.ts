@@ -22,7 +22,7 @@ export type ResponseListener = (
   response: NotificationResponse,
 ) => Promise<void>;
 
-/** The system's local notifications. None is presented in the foreground. */
+/** The system's local notifications. In the foreground, only a missed alarm is presented. */
 export interface NotificationCenter {
   getAccess(): Promise<NotificationAccess>;
   requestPermission(): Promise<void>;

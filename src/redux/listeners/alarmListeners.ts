@@ -1,0 +1,126 @@
+import {createTimeline} from '../../domain/alarms/alarmTimeline';
+import type {AlarmResponse} from '../../domain/alarms/alarmTransitions';
+import type {AlarmScheduler} from '../../services/alarmScheduler/AlarmScheduler';
+import type {Services} from '../../services/Services';
+import {
+  selectAlarms,
+  selectAlarmSources,
+  selectAlertingAlarmIds,
+  selectEnabledAlarms,
+  selectNextTransitionMs,
+} from '../selectors/alarms';
+import {selectIsInForeground} from '../selectors/app';
+import {selectNotificationAccess} from '../selectors/notifications';
+import {alarmAnswered, alarmReportReceived} from '../slice/alarmsSlice';
+import {notificationAnswered} from '../slice/notificationsSlice';
+import {startAlarmAudioListeners} from './alarmAudioListeners';
+import {startAlarmEditingListeners} from './alarmEditingListeners';
+import type {ListenerContext} from './ListenerContext';
+
+const SCHEDULE_FAILURE_MESSAGE =
+  'Your alarms couldn’t be set and may not ring. Switch one off and on to try again.';
+const SOUND_FAILURE_MESSAGE =
+  'An alarm’s sound couldn’t be prepared, so it will ring with Morning bells.';
+const WIDGET_FAILURE_MESSAGE =
+  'The widget couldn’t be updated. Your alarms are not affected.';
+
+/** Returns a function that requests another run of the sync. */
+function registerAlarmSync(
+  context: ListenerContext,
+  scheduler: AlarmScheduler,
+): () => Promise<void> {
+  const {dispatch, getState, startListening} = context;
+  const unsentResponses: AlarmResponse[] = [];
+
+  async function receiveReport() {
+    const access = await scheduler.getAccess();
+    const report = await scheduler.getReport();
+    // A report that predates a response would start the ringing again.
+    if (unsentResponses.length === 0) {
+      const isInForeground = selectIsInForeground(getState());
+      dispatch(alarmReportReceived({access, report, isInForeground}));
+    }
+  }
+
+  async function syncAlarms() {
+    try {
+      for (const response of unsentResponses.splice(0)) {
+        await scheduler.sendResponse(response);
+      }
+      await receiveReport();
+    } finally {
+      // Whatever failed above, the alarms must be scheduled.
+      await scheduler.applyAlarms(selectEnabledAlarms(getState()));
+    }
+    // `applyAlarms` silences the alert of an alarm on the ringing screen.
+    if (selectAlertingAlarmIds(getState()).length > 0) {
+      await receiveReport();
+    }
+  }
+
+  // Precedes `registerSync`, so that the sync for this action finds the response.
+  startListening({
+    actionCreator: alarmAnswered,
+    effect({payload}) {
+      unsentResponses.push(payload);
+      requestSync();
+    },
+  });
+  const requestSync = context.registerSync({
+    selectInputs: state => [
+      selectAlarms(state),
+      selectNextTransitionMs(state),
+      selectNotificationAccess(state),
+    ],
+    sync: syncAlarms,
+    failureMessage: SCHEDULE_FAILURE_MESSAGE,
+  });
+  return requestSync;
+}
+
+export function startAlarmListeners(
+  context: ListenerContext,
+  {
+    alarmScheduler,
+    audioEngine,
+    lockScreenWidget,
+  }: Pick<Services, 'alarmScheduler' | 'audioEngine' | 'lockScreenWidget'>,
+): void {
+  const {dispatch, getState, startListening} = context;
+
+  const requestAlarmSync = registerAlarmSync(context, alarmScheduler);
+  alarmScheduler.subscribe(requestAlarmSync);
+  context.registerDeadline(selectNextTransitionMs);
+
+  startListening({
+    actionCreator: notificationAnswered,
+    effect({payload: {request, action}}) {
+      if (request.kind === 'alarm' && action !== 'open') {
+        dispatch(alarmAnswered(request.alarmId, action));
+      }
+    },
+  });
+
+  context.registerSync({
+    selectInputs: selectAlarmSources,
+    async sync() {
+      // A background launch lasts seconds, which belong to scheduling.
+      if (selectIsInForeground(getState())) {
+        await alarmScheduler.prepareSounds(selectAlarmSources(getState()));
+      }
+    },
+    failureMessage: SOUND_FAILURE_MESSAGE,
+  });
+
+  context.registerSync({
+    selectInputs: state => [selectAlarms(state), selectNextTransitionMs(state)],
+    sync: () =>
+      lockScreenWidget.setNextAlarm(
+        createTimeline(selectEnabledAlarms(getState()), Date.now()),
+      ),
+    failureMessage: WIDGET_FAILURE_MESSAGE,
+  });
+
+  startAlarmEditingListeners(context, alarmScheduler, requestAlarmSync);
+  startAlarmAudioListeners(context, audioEngine);
+}
