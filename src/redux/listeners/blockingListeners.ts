@@ -30,6 +30,7 @@ const START_FAILURE_MESSAGE =
 /** Returns a function that requests another run of the sync. */
 function startBlockSync(context: ListenerContext, appBlocker: AppBlocker) {
   const {dispatch, getState} = context;
+  let plannedWindows = selectBlock(getState())?.windows;
 
   async function readAccessStatus(isNewBlock: boolean) {
     // iOS keeps reporting `granted` after a revocation. A request finds out,
@@ -45,7 +46,13 @@ function startBlockSync(context: ListenerContext, appBlocker: AppBlocker) {
 
   async function enforceBlock(block: BlockSession): Promise<boolean> {
     const status = await readAccessStatus(!block.isConfirmed);
+    const isPlanOutdated = block.windows !== plannedWindows;
+    plannedWindows = block.windows;
     if (status !== 'granted' || block.isSelectionVoid) {
+      // A current plan stays, because it takes effect again when access returns.
+      if (isPlanOutdated) {
+        await appBlocker.endBlock();
+      }
       return false;
     }
     return appBlocker.startBlock(block).then(

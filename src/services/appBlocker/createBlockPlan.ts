@@ -29,7 +29,8 @@ function createText({intensity, mode}: BlockSession): BlockText {
     shieldSubtitle: SHIELD_SUBTITLES[intensity],
     closeLabel: 'Close',
     dismissLabel: 'Open anyway',
-    dismissWaitSubtitle: `Take a breath. Wait ${GENTLE_DELAY_SEC} seconds, then tap “Open anyway” again.`,
+    dismissWaitSubtitle:
+      'Take a breath. In {seconds} s, tap “Open anyway” again.',
     dismissCountdownLabel: 'Open anyway in {seconds} s',
     notificationChannelName: 'App blocking',
     notificationTitle: 'Block Apps is on',
