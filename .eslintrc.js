@@ -42,7 +42,7 @@ const SOURCE_PATTERNS = [DEVELOPMENT_CODE, DEVICE_CODE];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android/', 'ios/', 'build/'],
+  ignorePatterns: ['/android/', '/ios/', 'build/'],
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],

@@ -6,6 +6,11 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'lucide-react-native',
   'immer',
+  'mpg123-decoder',
+  '@wasm-audio-decoders',
+  'simple-yenc',
+  '@eshaz',
+  'plist',
   'react-redux',
   'react-error-boundary',
 ];

@@ -6,7 +6,7 @@ import pinkNoise from './sounds/pink-noise.mp3';
 import rain from './sounds/rain.mp3';
 import whiteNoise from './sounds/white-noise.mp3';
 
-export const BUNDLED_SOUND_ASSETS: Record<string, number> = {
+const BUNDLED_SOUND_ASSETS: Record<string, number> = {
   'white-noise': whiteNoise,
   'pink-noise': pinkNoise,
   'brown-noise': brownNoise,
@@ -15,3 +15,11 @@ export const BUNDLED_SOUND_ASSETS: Record<string, number> = {
   'morning-bells': morningBells,
   'phase-chime': phaseChime,
 };
+
+export function getBundledSoundAsset(soundId: string): number {
+  const asset = BUNDLED_SOUND_ASSETS[soundId];
+  if (asset === undefined) {
+    throw new Error(`No bundled sound has the id "${soundId}"`);
+  }
+  return asset;
+}

@@ -82,6 +82,12 @@ export function launchStore(services: Services): AppStore {
       previousState.app.launchStatus !== 'ready',
     effect: launch,
   });
+  // iOS can launch the app before the first unlock, when the storage is still encrypted.
+  services.systemMonitor.subscribe(() => {
+    if (getState().app.launchStatus === 'unreadable') {
+      dispatch(launchRetried());
+    }
+  });
   launch();
   return store;
 }

@@ -7,9 +7,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {SliceStorage} from './persistence/SliceStorage';
+import alarms, {storedAlarmsSchema} from './slice/alarmsSlice';
 import app from './slice/appSlice';
+import blocking, {storedBlockingSchema} from './slice/blockingSlice';
 import downloads, {storedDownloadsSchema} from './slice/downloadsSlice';
+import focus, {storedFocusSchema} from './slice/focusSlice';
 import mixes, {storedMixesSchema} from './slice/mixesSlice';
+import notifications, {
+  storedNotificationsSchema,
+} from './slice/notificationsSlice';
 import playback, {storedPlaybackSchema} from './slice/playbackSlice';
 import settings, {storedSettingsSchema} from './slice/settingsSlice';
 import sleepTimer, {storedSleepTimerSchema} from './slice/sleepTimerSlice';
@@ -19,6 +25,14 @@ function createRootReducer(storage: SliceStorage) {
   return combineReducers({
     app,
     toast,
+    notifications: storage.persistSlice(
+      'notifications',
+      notifications,
+      storedNotificationsSchema,
+    ),
+    focus: storage.persistSlice('focus', focus, storedFocusSchema),
+    blocking: storage.persistSlice('blocking', blocking, storedBlockingSchema),
+    alarms: storage.persistSlice('alarms', alarms, storedAlarmsSchema),
     settings: storage.persistSlice('settings', settings, storedSettingsSchema),
     playback: storage.persistSlice('playback', playback, storedPlaybackSchema),
     downloads: storage.persistSlice(

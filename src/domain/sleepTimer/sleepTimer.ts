@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {clampToRange, createIntegerSchema} from '../numberRange';
+import {parseWholeNumber} from '../text/userText';
 import {timestampSchema} from '../time/timestampSchema';
 import {MINUTE_MS, SECOND_MS, toIsoString} from '../time/units';
 
@@ -40,4 +41,12 @@ export function getFadeStartMs(timer: SleepTimer): number {
 export function getFadeGain(timer: SleepTimer, timeMs: number): number {
   const remainingSec = (getTimerEndMs(timer) - timeMs) / SECOND_MS;
   return clampToRange(remainingSec / timer.fadeSec, {min: 0, max: 1});
+}
+
+/** Null unless `text` is a whole number within `TIMER_RANGE_MIN`. */
+export function parseTimerMinutes(text: string): number | null {
+  const minutes = parseWholeNumber(text);
+  return v.is(sleepTimerChoiceSchema.entries.durationMin, minutes)
+    ? minutes
+    : null;
 }

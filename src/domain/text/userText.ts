@@ -18,3 +18,23 @@ export function exceedsCharacterCount(text: string, maxCount: number): boolean {
     countGraphemes(text) > maxCount
   );
 }
+
+// The digit zero on keypads for Latin, Arabic, Persian, Devanagari, Bengali, Thai, Burmese and CJK text.
+const ZERO_CODE_POINTS = [
+  0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10,
+];
+const MAX_DIGIT_COUNT = 9;
+
+/** NaN unless `text` consists of digits. */
+export function parseWholeNumber(text: string): number {
+  const digits = text.trim();
+  if (digits === '' || digits.length > MAX_DIGIT_COUNT) {
+    return NaN;
+  }
+  return [...digits].reduce((value, digit) => {
+    const offsets = ZERO_CODE_POINTS.map(zero => digit.charCodeAt(0) - zero);
+    return (
+      value * 10 + (offsets.find(offset => offset >= 0 && offset <= 9) ?? NaN)
+    );
+  }, 0);
+}

@@ -160,10 +160,7 @@ const playbackSlice = createSlice({
         );
       }
     },
-    selectionReplaced(
-      state,
-      {payload: savedSelection}: PayloadAction<PlaybackSelection>,
-    ) {
+    selectionReplaced(state, {payload}: PayloadAction<PlaybackSelection>) {
       state.selection = payload;
     },
   },

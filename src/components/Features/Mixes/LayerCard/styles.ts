@@ -1,0 +1,22 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  card: {
+    minHeight: 80,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: spacing.tiny,
+  },
+  body: {flex: 1, marginLeft: spacing.gap},
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    marginTop: spacing.gap,
+    marginBottom: -spacing.tiny,
+  },
+  title: {flex: 1},
+  notice: {justifyContent: 'center', paddingVertical: spacing.small},
+});

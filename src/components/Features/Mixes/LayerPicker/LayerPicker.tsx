@@ -1,0 +1,49 @@
+import {
+  formatSoundCaption,
+  OFFLINE_CAPTION,
+} from '../../../../domain/library/captions';
+import {
+  SOUND_CATEGORIES,
+  SOUNDS,
+  type Sound,
+} from '../../../../domain/library/catalog';
+import {CATEGORY_TITLES} from '../../../../domain/library/categories';
+import {getLayerRefusal, type MixLayer} from '../../../../domain/mixes/mix';
+import {useAppSelector} from '../../../../redux/hooks';
+import {
+  selectAvailableSources,
+  selectIsOffline,
+} from '../../../../redux/selectors/downloads';
+import ChoiceList from '../../../Modals/ChoiceList';
+
+interface LayerPickerProps {
+  layers: MixLayer[];
+  onChoose(soundId: string): void;
+}
+
+export default function LayerPicker({layers, onChoose}: LayerPickerProps) {
+  const sources = useAppSelector(selectAvailableSources);
+  const isOffline = useAppSelector(selectIsOffline);
+
+  function createChoice(sound: Sound) {
+    const isAvailable = sources.has(sound.id);
+    const refusal =
+      getLayerRefusal(layers, sound.id) ??
+      (isOffline && !isAvailable ? OFFLINE_CAPTION : null);
+    const caption =
+      formatSoundCaption(sound) + (isAvailable ? '' : ' · Will download');
+    return {
+      id: sound.id,
+      title: sound.title,
+      artworkId: sound.id,
+      caption: refusal ?? caption,
+      isDisabled: refusal !== null,
+    };
+  }
+
+  const sections = SOUND_CATEGORIES.map(category => ({
+    title: CATEGORY_TITLES[category],
+    data: SOUNDS.filter(sound => sound.category === category).map(createChoice),
+  }));
+  return <ChoiceList sections={sections} onChoose={({id}) => onChoose(id)} />;
+}

@@ -1,0 +1,4 @@
+import {StyleSheet} from 'react-native';
+import {sizes} from '../../../theme';
+
+export default StyleSheet.create({slider: {height: sizes.touchTarget}});

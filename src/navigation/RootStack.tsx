@@ -1,0 +1,68 @@
+import {
+  createStackNavigator,
+  TransitionPresets,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Timer from 'lucide-react-native/icons/timer';
+import routes from '../constants/routes';
+import Library from '../screen/Library/Library';
+import Mixer from '../screen/Mixes/Mixer';
+import Play from '../screen/Playback/Play';
+import Focus from '../screen/Pomodoro/Focus';
+import Settings from '../screen/Settings/Settings';
+import SoundCredits from '../screen/Settings/SoundCredits';
+import {createTabNavigator} from './createTabNavigator';
+import type {StackParamList} from './types';
+
+const Stack = createStackNavigator<StackParamList>();
+const Tab = createTabNavigator();
+
+const STACK_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: {flex: 1},
+};
+
+// A dismissal gesture would compete with sliders and the time spinner.
+const EDITOR_OPTIONS: StackNavigationOptions = {
+  ...TransitionPresets.ModalSlideFromBottomIOS,
+  gestureEnabled: false,
+};
+
+function Tabs() {
+  return (
+    <Tab.Navigator>
+      <Tab.Screen
+        name={routes.PLAY}
+        component={Play}
+        options={{icon: CirclePlay}}
+      />
+      <Tab.Screen
+        name={routes.LIBRARY}
+        component={Library}
+        options={{icon: LayoutGrid}}
+      />
+      <Tab.Screen
+        name={routes.FOCUS}
+        component={Focus}
+        options={{icon: Timer}}
+      />
+    </Tab.Navigator>
+  );
+}
+
+export default function RootStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name={routes.TABS} component={Tabs} />
+      <Stack.Screen
+        name={routes.MIXER}
+        component={Mixer}
+        options={EDITOR_OPTIONS}
+      />
+      <Stack.Screen name={routes.SETTINGS} component={Settings} />
+      <Stack.Screen name={routes.SOUND_CREDITS} component={SoundCredits} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import {ScrollView, View} from 'react-native';
+import BlockAppsCard from '../../../components/Features/Blocking/BlockAppsCard';
+import NowPlaying from '../../../components/Features/Playback/NowPlaying';
+import SoundPrompt from '../../../components/Features/Playback/SoundPrompt';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import GradientFill from '../../../components/UI/GradientFill';
+import IconButton from '../../../components/UI/IconButton';
+import SceneImage from '../../../components/UI/SceneImage';
+import routes from '../../../constants/routes';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectNowPlaying} from '../../../redux/selectors/playback';
+import {gradients} from '../../../theme';
+import styles from './styles';
+
+const FIRST_LAUNCH_ARTWORK_ID = 'ocean-waves';
+
+export default function Play() {
+  const navigation = useNavigation();
+  const nowPlaying = useAppSelector(selectNowPlaying);
+
+  const background = (
+    <>
+      <SceneImage
+        artworkId={nowPlaying?.artworkId ?? FIRST_LAUNCH_ARTWORK_ID}
+      />
+      <View style={styles.statusBarScrim}>
+        <GradientFill stops={gradients.statusBarScrim} />
+      </View>
+    </>
+  );
+
+  return (
+    <ScreenFrame isTab background={background}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            variant="onArtwork"
+            onPress={() => navigation.navigate(routes.SETTINGS)}
+          />
+        </View>
+        <View style={styles.controls}>
+          <View style={styles.controlsScrim}>
+            <GradientFill stops={gradients.playerScrim} />
+          </View>
+          {nowPlaying ? (
+            <NowPlaying title={nowPlaying.title} />
+          ) : (
+            <SoundPrompt />
+          )}
+          <BlockAppsCard />
+        </View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
