@@ -31,11 +31,16 @@ function smoothLoop(
 
 /**
  * Reduces the level above the loop's RMS by `ratio`. The gain falls before an
- * attack instead of during it, so that notes keep their shape.
+ * attack instead of during it, so that notes keep their shape. With a
+ * `sidechain`, that loop's level controls the gain.
  */
-export function compressLoop(loop: Stereo, ratio: number): Stereo {
-  const [left, right] = loop;
-  const meanPower = Math.hypot(...loop.map(getRms)) ** 2;
+export function compressLoop(
+  loop: Stereo,
+  ratio: number,
+  sidechain = loop,
+): Stereo {
+  const [left, right] = sidechain;
+  const meanPower = Math.hypot(...sidechain.map(getRms)) ** 2;
   const powers = smoothLoop(
     left.map((value, frame) => (value ** 2 + right[frame] ** 2) / meanPower),
     DETECTOR_SEC,

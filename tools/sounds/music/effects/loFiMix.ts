@@ -23,6 +23,8 @@ interface LoFiOptions {
 }
 
 const CRACKLES_PER_SEC = 11;
+/** Lowers the chords and melody by about 2.5 dB under each kick. */
+const DUCKING_RATIO = 1.25;
 
 /** A record's surface noise: a soft hiss, and clicks of which most are faint. */
 function renderVinylNoise(context: LoopContext): Stereo {
@@ -58,9 +60,9 @@ export function mixLoFi(
     [addReverb(stems.hiHat, random, {decaySec: 0.4, wetDb: -14}), -9],
   );
   const band = mixLayers(
-    [compressLoop(tape, 2.5), 0],
-    [compressLoop(filterLoop(stems.bass, lowPass(700)), 3), -5.5],
-    [saturateLoop(drums, 9), drumsLu],
+    [compressLoop(compressLoop(tape, 2.5), DUCKING_RATIO, stems.kick), 0],
+    [compressLoop(filterLoop(stems.bass, lowPass(700)), 3), -5],
+    [saturateLoop(drums, 7), drumsLu],
     [renderVinylNoise(context), -26],
   );
   return filterLoop(saturateLoop(band, 7), highPass(35), lowPass(lowPassHz));

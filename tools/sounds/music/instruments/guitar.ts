@@ -3,7 +3,12 @@ import {CC_BY_3, type Credit} from '../../recipe';
 import {parsePitch} from '../score/pitch';
 import type {Instrument} from '../score/renderPart';
 import {getPackagePath} from './packagePath';
-import {createSampler, prepareSample, type Sample} from './sampler';
+import {
+  createSampler,
+  prepareSample,
+  transposeNearestSample,
+  type Sample,
+} from './sampler';
 
 export const GUITAR_CREDIT: Credit = {
   work: 'Nylon guitar samples (tonejs-instruments)',
@@ -50,5 +55,8 @@ export async function loadGuitar(): Promise<Instrument> {
   const samples = await Promise.all(
     Object.entries(TUNING_CENTS).map(loadSample),
   );
-  return createSampler(samples, {releaseSec: 0.6, brightnessHz: 4000});
+  return createSampler(pitch => transposeNearestSample(samples, pitch), {
+    releaseSec: 0.6,
+    brightnessHz: 4000,
+  });
 }

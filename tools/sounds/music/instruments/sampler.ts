@@ -31,7 +31,8 @@ export interface SamplerOptions {
 
 const ONSET_THRESHOLD = 0.05;
 const PRE_ONSET_SEC = 0.002;
-const LEVEL_WINDOW_SEC = 0.2;
+/** The attack of a struck or plucked note sets its loudness. */
+const ATTACK_WINDOW_SEC = 0.2;
 const MAX_SAMPLE_SEC = 10;
 /** Some recordings end while the string still sounds. */
 const FADE_OUT_FRACTION = 0.25;
@@ -39,14 +40,15 @@ const FADE_OUT_FRACTION = 0.25;
 const BRIGHTNESS_Q = 0.5;
 
 /** The level of each channel at the start of a note. */
-export function getAttackLevels(audio: Stereo): number[] {
-  return audio.map(channel =>
-    getRms(channel.subarray(0, toFrames(LEVEL_WINDOW_SEC))),
-  );
+export function getAttackLevels(
+  audio: Stereo,
+  windowSec = ATTACK_WINDOW_SEC,
+): number[] {
+  return audio.map(channel => getRms(channel.subarray(0, toFrames(windowSec))));
 }
 
 /** Removes the silence before the onset, fades the end and normalizes the level. */
-export function prepareSample(audio: Stereo): Stereo {
+export function prepareSample(audio: Stereo, levelWindowSec?: number): Stereo {
   const threshold = getPeak(audio[0]) * ONSET_THRESHOLD;
   const onsetFrame = audio[0].findIndex(value => Math.abs(value) > threshold);
   const start = Math.max(0, onsetFrame - toFrames(PRE_ONSET_SEC));
@@ -55,25 +57,30 @@ export function prepareSample(audio: Stereo): Stereo {
     const fadeOutSec = (FADE_OUT_FRACTION * frames.length) / SAMPLE_RATE;
     return fadeEdges(frames, PRE_ONSET_SEC / 2, fadeOutSec);
   });
-  return scaleStereo(trimmed, 1 / Math.hypot(...getAttackLevels(trimmed)));
+  return scaleStereo(
+    trimmed,
+    1 / Math.hypot(...getAttackLevels(trimmed, levelWindowSec)),
+  );
 }
 
-function transposeNearestSample(samples: Sample[], pitch: number): Stereo {
+export function transposeNearestSample(
+  samples: Sample[],
+  pitch: number,
+): Stereo {
   const getDistance = (sample: Sample) => Math.abs(sample.rootPitch - pitch);
   const [nearest] = samples.toSorted((a, b) => getDistance(a) - getDistance(b));
   const speed = getFrequencyRatio(pitch - nearest.rootPitch);
   return mapChannels(nearest.audio, channel => resample(channel, speed));
 }
 
-/** Plays the nearest sample at each pitch. Softer notes are also darker. */
+/** Plays `getAudio(pitch)`, which is cached. Softer notes are also darker. */
 export function createSampler(
-  samples: Sample[],
+  getAudio: (pitch: number) => Stereo,
   {releaseSec, brightnessHz}: SamplerOptions,
 ): Instrument {
   const audioByPitch = new Map<number, Stereo>();
   return ({pitch, durationSec, velocity}) => {
-    const audio =
-      audioByPitch.get(pitch) ?? transposeNearestSample(samples, pitch);
+    const audio = audioByPitch.get(pitch) ?? getAudio(pitch);
     audioByPitch.set(pitch, audio);
     const gain = velocity ** 2;
     const cutoffHz = 2 * midiToHz(pitch) + brightnessHz * gain;

@@ -25,8 +25,8 @@ function createBowlModes(pitch: number, random: Random) {
 }
 
 /**
- * One bowl per pitch. Asymmetry splits each mode into a beating pair, which
- * reaches the two channels with opposite signs, so the tone moves between them.
+ * One bowl per pitch. Asymmetry splits each mode into a beating pair, whose
+ * depth depends on the direction and therefore differs between the channels.
  * A padded mallet takes a short `attackSec`, and rubbing the rim a long one.
  */
 export function createSingingBowls(
@@ -37,8 +37,8 @@ export function createSingingBowls(
   return ({pitch, velocity}) => {
     const bowl = modesByPitch.get(pitch) ?? createBowlModes(pitch, random);
     modesByPitch.set(pitch, bowl);
-    const pairGain = random.uniform(0.3, 0.5);
-    const renderChannel = (pairSign: number): Mono => {
+    const pairGains = [random.uniform(0.45, 0.65), random.uniform(0.1, 0.2)];
+    const renderChannel = (channelIndex: number): Mono => {
       const modes = bowl.flatMap(({beatHz, ...mode}, index) => {
         // A softer stroke excites the upper modes less.
         const gain = mode.gain * velocity ** index;
@@ -47,12 +47,12 @@ export function createSingingBowls(
           {
             ...mode,
             frequencyHz: mode.frequencyHz + beatHz,
-            gain: gain * pairGain * pairSign,
+            gain: gain * pairGains[(index + channelIndex) % 2],
           },
         ];
       });
       return scaleMono(renderModes(modes, attackSec), velocity);
     };
-    return [renderChannel(1), renderChannel(-1)];
+    return [renderChannel(0), renderChannel(1)];
   };
 }

@@ -13,21 +13,22 @@ import {createPartRenderer} from '../score/renderPart';
 import {createTimeline} from '../score/timeline';
 
 // D-flat major. Each voice moves at its own time, so the chords blend:
-// Dbmaj9, Gbmaj9, Bbm9, Absus, Db/F, Gbmaj7, Ebm9, Absus.
-const BASS = parsePart('Db3 | Gb2 | Bb2 | Ab2 | F2 | Gb2 | Eb2 | Ab2');
+// Db, Gbmaj9, Bbm7, Absus, Db, Gbmaj7, Ebm9, Absus. No voice moves by a
+// semitone, which would beat against its own reverberation.
+const BASS = parsePart('Db3 | Gb2 | Bb2 | Ab2 | Db3 | Gb2 | Eb3 | Ab2');
 const INNER_VOICES = [
-  'Ab3     | -       | F3      | Eb3     | Ab3     | Bb3     | Gb3     | - Ab3',
-  'C4      | Bb3     | Db4     | - C4    | Db4     | -       | -       | -',
-  'Eb4 F4  | -       | - Ab4   | Eb4     | - F4    | -       | -       | Eb4',
+  'Ab3     | Bb3     | F3      | Eb3 Ab3 | -       | Bb3     | Gb3 Bb3 | Ab3',
+  'Eb4     | Db4     | -       | -       | Eb4 Db4 | -       | -       | -',
+  'F4      | -       | - Ab4   | Eb4     | F4      | -       | -       | Eb4',
 ].map(text => parsePart(text));
 const MELODY = parsePart(`
-  . Ab4 - -   | Db5 - - .   | . C5 Db5 -  | Eb5 - - .
+  . Ab4 - -   | Db5 - Ab4 - | . Bb4 Db5 - | Eb5 - - .
   . Ab5 - -   | F5 - Db5 -  | . Bb4 - F5  | Eb5 - - .
 `);
 
 const TIMELINE = createTimeline({
   durationSec: 83,
-  phraseBarCounts: [8],
+  phrases: [[8]],
   originBar: 0.3,
 });
 
@@ -43,8 +44,8 @@ export const AMBIENT_DRIFT: Recipe = {
     const warmPad = createPad(random, {
       spectrum: fromOctaveBands([0, 0, 0, -2, -9, -16, -24, -34, -50, -70]),
       bandwidthCents: 16,
-      attackSec: 3,
-      releaseSec: 3,
+      attackSec: 2.5,
+      releaseSec: 2.5,
     });
     const glassPad = createPad(random, {
       spectrum: fromOctaveBands([0, 0, 0, 0, 0, -12, -27, -42, -60, -80]),
@@ -67,7 +68,7 @@ export const AMBIENT_DRIFT: Recipe = {
     });
     const loop = mixLayers(
       [swept, 0],
-      [renderPart(MELODY, glassPad, style), -5],
+      [renderPart(MELODY, glassPad, style), -4],
     );
     return addRoom(loop, random, {decaySec: 7, wetDb: 0});
   },

@@ -46,9 +46,13 @@ function createVoice(entryBar: number): Part {
 
 const TIMELINE = createTimeline({
   durationSec: 118,
-  phraseBarCounts: [4, 4, 4, 4, 4],
-  rubato: 0.05,
-  finalRubato: 0.25,
+  phrases: [
+    [4, 0.04],
+    [4, 0.06],
+    [4, 0.04],
+    [4, 0.06],
+    [4, 0.25],
+  ],
   dynamics: [1.08, 1.06, 1.02, 1, 0.97, 0.97, 1, 1, 0.94, 0.92],
   originBar: 0.1,
 });

@@ -39,9 +39,13 @@ const CHORDS = parsePart(`
 
 const TIMELINE = createTimeline({
   durationSec: 104,
-  phraseBarCounts: [12, 9, 5, 5, 8],
-  rubato: 0.1,
-  finalRubato: 0.25,
+  phrases: [
+    [12, 0.1],
+    [9, 0.1],
+    [5, 0.1],
+    [5, 0.1],
+    [8, 0.25],
+  ],
   dynamics: [1, 1, 1.03, 1.03, 0.98, 1.03, 0.98, 1, 1.02, 1.05, 1, 1.04, 1],
   originBar: 0.6,
 });
@@ -60,14 +64,15 @@ export const GYMNOPEDIE: Recipe = {
     const piano = await loadPiano({releaseSec: 1.1});
     const melody = renderPart(MELODY, piano, {
       velocity: 0.68,
+      contour: 0.06,
       rollSec: 0.012,
       jitterSec: 0.01,
     });
     const style = {velocity: 0.5, pedalBars: 1, rollSec: 0.006};
     const loop = mixLayers(
       [melody, 0],
-      [renderPart(CHORDS, piano, style), -4],
-      [renderPart(BASS, piano, style), -5],
+      [renderPart(CHORDS, piano, style), -4.5],
+      [renderPart(BASS, piano, style), -7],
     );
     return addRoom(loop, random, {decaySec: 3.4, wetDb: -4});
   },

@@ -1,3 +1,4 @@
+import {filterLoop, highShelf} from '../../dsp/filter';
 import type {Recipe} from '../../recipe';
 import {mixLoFi} from '../effects/loFiMix';
 import {addTremolo} from '../effects/tape';
@@ -52,7 +53,7 @@ const MELODY = parsePart(`
 
   D5 - - F5 A5 - C6 -             | Bb5 - - G5 F5 - Db5 -
   C5 - - E5 G5 - A5,G5 -          | E5 - - - . D5 E5 F5
-  A5 - - F5 D5 - Bb4 -            | A4 - - C5 E5 - D5 C5
+  A5 - - F5 D5 - C5 -             | A4 - - C5 E5 - D5 C5
   - - - - - - . .                 | . . . . . A4? C5? Eb5?
 `);
 
@@ -90,7 +91,7 @@ const HI_HAT = parseRhythm(`
 const SWING = 0.6;
 const TIMELINE = createTimeline({
   durationSec: 75,
-  phraseBarCounts: [24],
+  phrases: [[24]],
   dynamics: [1, 0.98, 1.02, 1.02, 0.98, 1.02],
   originBar: 0.2,
 });
@@ -130,17 +131,17 @@ export const LO_FI_BEATS: Recipe = {
     const style = {velocity: 0.75, swing: SWING, jitterSec: 0.004};
     const chords = renderPart(CHORDS, electricPiano, {
       ...style,
-      velocity: 0.62,
+      velocity: 0.7,
       rollSec: 0.014,
     });
     const stems = {
-      chords: addTremolo(chords, 2.56, 0.22),
+      chords: addTremolo(filterLoop(chords, highShelf(700, 7)), 2.56, 0.22),
       melody: renderPart(MELODY, piano, {...style, delaySec: 0.02}),
       bass: renderPart(BASS, bass, {...style, delaySec: 0.008}),
       kick: renderPart(KICK, kick, style),
       snare: renderPart(SNARE, snare, {...style, delaySec: 0.014}),
       hiHat: renderPart(HI_HAT, hiHat, {...style, delaySec: 0.01, pan: 0.25}),
     };
-    return mixLoFi(context, stems, {wowCents: 9, drumsLu: -5, lowPassHz: 8000});
+    return mixLoFi(context, stems, {wowCents: 9, drumsLu: -3, lowPassHz: 8000});
   },
 };

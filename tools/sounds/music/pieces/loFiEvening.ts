@@ -1,6 +1,7 @@
+import {filterLoop, lowShelf} from '../../dsp/filter';
 import type {Recipe} from '../../recipe';
 import {mixLoFi} from '../effects/loFiMix';
-import {addTremolo} from '../effects/tape';
+import {addTremolo, saturateLoop} from '../effects/tape';
 import {DRUMS_CREDIT, loadDrum, parseRhythm} from '../instruments/drums';
 import {PIANO_CREDIT, loadPiano} from '../instruments/piano';
 import {SOUND_FONT_CREDIT, loadSoundFontPreset} from '../instruments/soundFont';
@@ -42,7 +43,7 @@ const CHORDS = parsePart(
 
 const MELODY = parsePart(`
   . . B4 D5 E5 - - -              | D5 - - - - - . .
-  . . G4 B4 C5 - B4 G4            | A4 - - - - - . .
+  . . E4 G4 B4 - A4 G4            | A4 - - - - - . .
   . . B4 D5 G5 - - E5             | D#5 - - - B4 - A4 -
   B4 - - - - - . .                | . . . . . . . .
 
@@ -51,9 +52,9 @@ const MELODY = parsePart(`
   . . B4 D5 G5 - A5 -             | G5 - - - D#5 - B4 -
   F#5 - - E5 - - - .              | . . E5 C5 B4 - A4 B4
 
-  C5 - - E5 G5 - - -              | F#5 - - E5 B4 - - .
+  E5 - - B4 G5 - - -              | F#5 - - E5 B4 - - .
   A4 - - D5 F#5 - - -             | E5 - - D5 B4 - - .
-  . . C5 E5 G5 - E5 -             | Eb5 - - D5 C5 - A4 -
+  . . B4 E5 G5 - E5 -             | Eb5 - - D5 C5 - A4 -
   B4 - - - - - . .                | . . . . . . . .
 `);
 
@@ -86,7 +87,7 @@ const HI_HAT = parseRhythm(`
 const SWING = 0.65;
 const TIMELINE = createTimeline({
   durationSec: 86,
-  phraseBarCounts: [24],
+  phrases: [[24]],
   dynamics: [0.97, 0.98, 1, 1.04, 1.02, 1],
   originBar: 0.2,
 });
@@ -99,7 +100,7 @@ export const LO_FI_EVENING: Recipe = {
   credits: [PIANO_CREDIT, SOUND_FONT_CREDIT, DRUMS_CREDIT],
   async render(context) {
     const renderPart = createPartRenderer(TIMELINE, context.random);
-    const piano = await loadPiano({brightnessHz: 5000});
+    const piano = await loadPiano({brightnessHz: 7000});
     const vibraphone = await loadSoundFontPreset('vibraphone');
     const bass = await loadSoundFontPreset('uprightBass');
     const kick = await loadDrum({
@@ -129,6 +130,7 @@ export const LO_FI_EVENING: Recipe = {
       velocity: 0.58,
       delaySec: 0.025,
     });
+    const bassLoop = renderPart(BASS, bass, {...style, delaySec: 0.008});
     const stems = {
       chords: renderPart(CHORDS, piano, {
         ...style,
@@ -136,14 +138,15 @@ export const LO_FI_EVENING: Recipe = {
         pedalBars: 0.5,
       }),
       melody: addTremolo(melody, 3.35, 0.3),
-      bass: renderPart(BASS, bass, {...style, delaySec: 0.008}),
+      // Small speakers reproduce only the harmonics that saturation adds.
+      bass: saturateLoop(filterLoop(bassLoop, lowShelf(90, -6)), 1.6),
       kick: renderPart(KICK, kick, style),
       snare: renderPart(SNARE, snare, {...style, delaySec: 0.02}),
       hiHat: renderPart(HI_HAT, hiHat, {...style, delaySec: 0.012, pan: -0.25}),
     };
     return mixLoFi(context, stems, {
       wowCents: 12,
-      drumsLu: -8,
+      drumsLu: -6,
       lowPassHz: 6000,
     });
   },

@@ -32,9 +32,14 @@ const ACCOMPANIMENT = parsePart(`
 
 const TIMELINE = createTimeline({
   durationSec: 91,
-  phraseBarCounts: [4, 4, 4, 4, 4, 4],
-  rubato: 0.18,
-  finalRubato: 0.25,
+  phrases: [
+    [4, 0.14],
+    [4, 0.22],
+    [4, 0.14],
+    [4, 0.22],
+    [4, 0.14],
+    [4, 0.25],
+  ],
   dynamics: [0.97, 1, 1, 0.97, 1, 1.04, 1.06, 1, 1.02, 0.98, 0.96, 0.96],
 });
 
@@ -46,9 +51,10 @@ export const NIGHT_PIANO: Recipe = {
   credits: [PIANO_CREDIT],
   async render({random}) {
     const renderPart = createPartRenderer(TIMELINE, random);
-    const piano = await loadPiano({releaseSec: 1.3, brightnessHz: 3000});
+    const piano = await loadPiano({releaseSec: 1.3, brightnessHz: 4500});
     const melody = renderPart(MELODY, piano, {
       velocity: 0.65,
+      contour: 0.1,
       rollSec: 0.035,
       delaySec: 0.03,
       jitterSec: 0.012,

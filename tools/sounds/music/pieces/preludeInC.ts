@@ -41,10 +41,17 @@ const RIGHT_HAND = parsePart(`
 `);
 
 const TIMELINE = createTimeline({
-  durationSec: 127,
-  phraseBarCounts: [4, 7, 8, 4, 8, 4],
-  rubato: 0.08,
-  finalRubato: 0.45,
+  durationSec: 125,
+  phrases: [
+    [4, 0.08],
+    [7, 0.08],
+    [8, 0.08],
+    [4, 0.08],
+    [8, 0.08],
+    [3, 0.3],
+    // The final chord is shortened, so that the pause does not mark the repeat.
+    [1, -0.5],
+  ],
   dynamics: [0.96, 1.02, 0.96, 1.02, 0.97, 0.95, 0.98, 1.04, 1.1, 1],
   originBar: 0.5,
 });
@@ -64,7 +71,7 @@ export const PRELUDE_IN_C: Recipe = {
   ],
   async render({random}) {
     const renderPart = createPartRenderer(TIMELINE, random);
-    const piano = await loadPiano({releaseSec: 0.7, brightnessHz: 12000});
+    const piano = await loadPiano({releaseSec: 0.7, brightnessHz: 18000});
     const style = {jitterSec: 0.005, rollSec: 0.05};
     const loop = renderPart(RIGHT_HAND, piano, {
       ...style,

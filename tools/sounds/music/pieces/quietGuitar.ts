@@ -31,9 +31,14 @@ const ACCOMPANIMENT = parsePart(`
 
 const TIMELINE = createTimeline({
   durationSec: 67,
-  phraseBarCounts: [4, 4, 4, 4, 4, 4],
-  rubato: 0.12,
-  finalRubato: 0.22,
+  phrases: [
+    [4, 0.09],
+    [4, 0.14],
+    [4, 0.09],
+    [4, 0.14],
+    [4, 0.09],
+    [4, 0.22],
+  ],
   dynamics: [1, 0.97, 1, 0.97, 1.03, 1.05, 0.98, 1, 1.04, 1, 0.98, 0.96],
 });
 
@@ -48,6 +53,7 @@ export const QUIET_GUITAR: Recipe = {
     const guitar = await loadGuitar();
     const melody = renderPart(MELODY, guitar, {
       velocity: 0.68,
+      contour: 0.1,
       delaySec: 0.022,
       pan: 0.12,
     });

@@ -12,7 +12,7 @@ const MELODY = parsePart(`
   Bb4 - - Eb5 F5 - G5 -           | F5 - - - - - D5? Bb4?
   Bb4 - - C5 Eb5 - G5 -           | Eb5 - - - - - - C5?
   Bb4 - - Eb5 F5 - G5 -           | Ab5 - - G5 F5 - C5 -
-  Eb5 - - - F5 - C5 Eb5           | D5 - - - - - Eb5? F5
+  Eb5 - - - F5 - C5 Eb5           | D5 - - - - - D5? F5
 
   Eb5+G5 - - - Bb5 - G5 -         | C5+G5 - - F5 Eb5 - F5 G5
   G5+Bb5 - - - G5 - Eb5 -         | D5+F5 - - - - - G5 Bb5
@@ -40,10 +40,14 @@ const ACCOMPANIMENT = parsePart(`
 
 const TIMELINE = createTimeline({
   durationSec: 77,
-  phraseBarCounts: [4, 4, 4, 4, 4],
-  rubato: 0.14,
-  finalRubato: 0.22,
-  dynamics: [0.97, 1, 0.96, 1.02, 0.98, 1.05, 1.08, 1, 0.94, 0.98],
+  phrases: [
+    [4, 0.11],
+    [4, 0.17],
+    [4, 0.11],
+    [4, 0.17],
+    [4, 0.22],
+  ],
+  dynamics: [0.97, 1, 0.96, 1.02, 0.98, 1.03, 1.02, 1, 0.94, 0.98],
 });
 
 export const SOFT_PIANO: Recipe = {
@@ -57,6 +61,7 @@ export const SOFT_PIANO: Recipe = {
     const piano = await loadPiano();
     const melody = renderPart(MELODY, piano, {
       velocity: 0.7,
+      contour: 0.1,
       pedalBars: 0.5,
       rollSec: 0.02,
       delaySec: -0.012,

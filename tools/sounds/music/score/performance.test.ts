@@ -6,7 +6,7 @@ import {performPart, type NoteEvent, type Style} from './performance';
 import {createTimeline} from './timeline';
 
 /** Two bars of 4 s each. */
-const TIMELINE = createTimeline({durationSec: 8, phraseBarCounts: [2]});
+const TIMELINE = createTimeline({durationSec: 8, phrases: [[2]]});
 
 function performText(text: string, style: Partial<Style> = {}): NoteEvent[] {
   return performPart(parsePart(text), TIMELINE, createRandom('test'), {
@@ -56,4 +56,9 @@ test('equal written notes get different velocities', () => {
 test('jitter moves onsets off the grid', () => {
   const [event] = performText('. C4 | .', {jitterSec: 0.01});
   assert.ok(event.startSec !== 2 && Math.abs(event.startSec - 2) < 0.05);
+});
+
+test('contour plays higher notes louder', () => {
+  const [low, high] = performText('. C3 C5 . | .', {contour: 0.3});
+  assert.ok(high.velocity > 1.5 * low.velocity);
 });

@@ -14,6 +14,8 @@ export interface NoteEvent {
 
 export interface Style {
   velocity: number;
+  /** Relative gain in velocity per octave above the part's mean pitch. */
+  contour?: number;
   /** Notes sound until the next multiple of this, as with a sustain pedal. */
   pedalBars?: number;
   /** Delay between the notes of a chord, in their written order. */
@@ -76,8 +78,10 @@ export function performPart(
   style: Style,
 ): NoteEvent[] {
   const {pedalBars, rollSec = 0, delaySec = 0} = style;
-  const {jitterSec = 0.007, swing = 0.5} = style;
+  const {jitterSec = 0.007, swing = 0.5, contour = 0} = style;
   const notes = repeatNotes(part, timeline.barCount);
+  const meanPitch =
+    notes.reduce((sum, note) => sum + note.pitch, 0) / notes.length;
   const getTimeSec = (bar: number) =>
     timeline.getTimeSec(applySwing(bar, swing)) + delaySec;
 
@@ -92,6 +96,7 @@ export function performPart(
     const velocity =
       style.velocity *
       note.accent *
+      (1 + (contour * (note.pitch - meanPitch)) / 12) *
       timeline.getDynamics(note.startBar) *
       (Number.isInteger(note.startBar) ? DOWNBEAT_ACCENT : 1) *
       (note === chord.at(-1) ? 1 : INNER_VOICE_ACCENT) *

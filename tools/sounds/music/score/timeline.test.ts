@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createTimeline} from './timeline';
+import {createTimeline, type TimelineOptions} from './timeline';
 
-const OPTIONS = {durationSec: 16, phraseBarCounts: [4, 4]};
+const OPTIONS: TimelineOptions = {durationSec: 16, phrases: [[8]]};
+const WITH_RUBATO = createTimeline({
+  durationSec: 16,
+  phrases: [
+    [4, 0.2],
+    [4, 0.4],
+  ],
+});
 
 test('bars have equal durations without rubato', () => {
   const {getTimeSec} = createTimeline(OPTIONS);
@@ -10,14 +17,17 @@ test('bars have equal durations without rubato', () => {
 });
 
 test('rubato lengthens the last bar of a phrase', () => {
-  const {getTimeSec} = createTimeline({...OPTIONS, rubato: 0.2});
+  const {getTimeSec} = WITH_RUBATO;
   const getBarSec = (bar: number) => getTimeSec(bar + 1) - getTimeSec(bar);
   assert.ok(getBarSec(3) > 1.1 * getBarSec(1));
 });
 
 test('rubato keeps the duration of the loop', () => {
-  const {getTimeSec} = createTimeline({...OPTIONS, finalRubato: 0.4});
-  assert.equal(getTimeSec(8), 16);
+  assert.equal(WITH_RUBATO.getTimeSec(8), 16);
+});
+
+test('rubato softens the end of a phrase', () => {
+  assert.ok(WITH_RUBATO.getDynamics(3.9) < 0.95 * WITH_RUBATO.getDynamics(1));
 });
 
 test('originBar falls on time zero', () => {

@@ -1,13 +1,12 @@
 import {wrapIndex} from '../../dsp/buffer';
 
+/** `rubato` is the fraction by which the beat lengthens at the phrase's end. */
+type Phrase = [barCount: number, rubato?: number];
+
 export interface TimelineOptions {
   durationSec: number;
-  /** The length of each phrase. Together they fill the loop. */
-  phraseBarCounts: number[];
-  /** The fraction by which the beat lengthens at the end of a phrase. */
-  rubato?: number;
-  /** Replaces `rubato` in the last phrase. */
-  finalRubato?: number;
+  /** Together they fill the loop. */
+  phrases: Phrase[];
   /** Velocity multipliers at equal distances around the loop. */
   dynamics?: number[];
   /** The position in the score that falls on the loop's first frame. */
@@ -25,6 +24,8 @@ export interface Timeline {
 const STEPS_PER_BAR = 32;
 /** A phrase starts slower too, by this fraction of its closing rubato. */
 const OPENING_RUBATO_RATIO = 0.4;
+/** Players get softer as they slow down. */
+const VELOCITY_TEMPO_EXPONENT = 0.5;
 
 function interpolateValue(values: number[], position: number): number {
   const index = Math.floor(position);
@@ -35,7 +36,7 @@ function interpolateValue(values: number[], position: number): number {
 }
 
 /** Relative step durations: slower in a phrase's first bar and its last two. */
-function getStepDurations(barCount: number, rubato: number): number[] {
+function getStepDurations([barCount, rubato = 0]: Phrase): number[] {
   return Array.from({length: barCount * STEPS_PER_BAR}, (_, step) => {
     const bar = step / STEPS_PER_BAR;
     const opening = Math.max(0, 1 - bar) ** 2;
@@ -46,18 +47,11 @@ function getStepDurations(barCount: number, rubato: number): number[] {
 
 export function createTimeline({
   durationSec,
-  phraseBarCounts,
-  rubato = 0,
-  finalRubato = rubato,
+  phrases,
   dynamics = [1],
   originBar = 0,
 }: TimelineOptions): Timeline {
-  const stepDurations = phraseBarCounts.flatMap((count, index) =>
-    getStepDurations(
-      count,
-      index === phraseBarCounts.length - 1 ? finalRubato : rubato,
-    ),
-  );
+  const stepDurations = phrases.flatMap(getStepDurations);
   const barCount = stepDurations.length / STEPS_PER_BAR;
   let totalDuration = 0;
   const stepTimes = [0, ...stepDurations.map(step => (totalDuration += step))];
@@ -76,6 +70,8 @@ export function createTimeline({
     getTimeSec: bar =>
       durationSec * (getLoopCount(bar) - getLoopCount(originBar)),
     getDynamics: bar =>
-      interpolateValue(dynamics, (bar / barCount) * dynamics.length),
+      interpolateValue(dynamics, (bar / barCount) * dynamics.length) /
+      interpolateValue(stepDurations, bar * STEPS_PER_BAR) **
+        VELOCITY_TEMPO_EXPONENT,
   };
 }
