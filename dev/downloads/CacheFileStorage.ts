@@ -1,5 +1,5 @@
 import type {FileStorage} from '../../src/services/fileStorage/FileStorage';
-import {getDownloadConditions} from './downloadConditions';
+import {diskSetting} from './downloadSettings';
 
 const FREE_SPACE_BYTES = 8_000_000_000;
 
@@ -16,7 +16,7 @@ export class CacheFileStorage implements FileStorage {
   }
 
   async getFreeSpaceBytes() {
-    return getDownloadConditions().disk === 'full' ? 0 : FREE_SPACE_BYTES;
+    return diskSetting.getValue() === 'full' ? 0 : FREE_SPACE_BYTES;
   }
 
   async listFiles() {
@@ -35,12 +35,13 @@ export class CacheFileStorage implements FileStorage {
     return response.arrayBuffer();
   }
 
-  async writeFile(localPath: string, content: Uint8Array) {
-    if (getDownloadConditions().disk !== 'available') {
+  async writeFile(localPath: string, parts: Iterable<Uint8Array>) {
+    if (diskSetting.getValue() !== 'available') {
       throw new Error(`ENOSPC: no space left for "${localPath}"`);
     }
-    const response = new Response(new Uint8Array(content), {
-      headers: {'Local-Path': localPath, 'Content-Length': `${content.length}`},
+    const content = new Blob(Array.from(parts, part => new Uint8Array(part)));
+    const response = new Response(content, {
+      headers: {'Local-Path': localPath, 'Content-Length': `${content.size}`},
     });
     await (await this.cache).put(this.getFileUri(localPath), response);
   }

@@ -3,17 +3,13 @@ import {createSoundDownloader} from '../../src/services/soundDownloader/createSo
 import type {SoundDownloader} from '../../src/services/soundDownloader/SoundDownloader';
 import {getSoundHost} from '../soundServer/serverModes';
 import {CacheFileStorage} from './CacheFileStorage';
-import {
-  getDownloadConditions,
-  subscribeToDownloadConditions,
-} from './downloadConditions';
+import {networkTypeSetting, serverModeSetting} from './downloadSettings';
 
 export function createDownloadStandIns() {
   const networkMonitor: NetworkMonitor = {
     subscribe(listener) {
-      const reportNetworkType = () =>
-        listener(getDownloadConditions().networkType);
-      subscribeToDownloadConditions(reportNetworkType);
+      const reportNetworkType = () => listener(networkTypeSetting.getValue());
+      networkTypeSetting.subscribe(reportNetworkType);
       reportNetworkType();
     },
   };
@@ -21,8 +17,10 @@ export function createDownloadStandIns() {
   // The phone's downloader, pointed at the server mode that the panel selects.
   const soundDownloader: SoundDownloader = {
     downloadFile(file, options) {
-      const {serverMode} = getDownloadConditions();
-      const soundHost = getSoundHost(location.origin, serverMode);
+      const soundHost = getSoundHost(
+        location.origin,
+        serverModeSetting.getValue(),
+      );
       return createSoundDownloader(soundHost).downloadFile(file, options);
     },
   };

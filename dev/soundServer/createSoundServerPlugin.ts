@@ -1,16 +1,20 @@
-import type {Plugin} from 'vite';
+import type {Connect, Plugin} from 'vite';
 import {createSoundHandler} from './createSoundHandler';
 import {SOUND_SERVER_PATH} from './serverModes';
 
 /** Serves the files of `directory` from the preview's own port. */
 export function createSoundServerPlugin(directory: string): Plugin {
   const handleRequest = createSoundHandler(directory);
+
+  function mountHandler({middlewares}: {middlewares: Connect.Server}) {
+    middlewares.use(SOUND_SERVER_PATH, (request, response, next) => {
+      handleRequest(request, response).catch(next);
+    });
+  }
+
   return {
     name: 'sound-server',
-    configureServer({middlewares}) {
-      middlewares.use(SOUND_SERVER_PATH, (request, response, next) => {
-        handleRequest(request, response).catch(next);
-      });
-    },
+    configureServer: mountHandler,
+    configurePreviewServer: mountHandler,
   };
 }

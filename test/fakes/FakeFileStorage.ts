@@ -20,7 +20,8 @@ export class FakeFileStorage implements FileStorage {
     }));
   }
 
-  async writeFile(localPath: string, content: Uint8Array) {
+  async writeFile(localPath: string, parts: Iterable<Uint8Array>) {
+    const content = Buffer.concat([...parts]);
     if (content.length > this.freeSpaceBytes) {
       throw new Error(`ENOSPC: no space left for "${localPath}"`);
     }

@@ -109,7 +109,7 @@ async function downloadSound(
       onProgress: progress => dispatch(downloadProgressed(progress)),
     });
     failureMessage = `${sound.title} couldn’t be saved. Free up some storage.`;
-    await fileStorage.writeFile(sound.fileName, content);
+    await fileStorage.writeFile(sound.fileName, [content]);
     if (signal.aborted) {
       await fileStorage.deleteFile(sound.fileName);
     } else {

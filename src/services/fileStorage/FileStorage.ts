@@ -9,8 +9,11 @@ export interface FileStorage {
   getFreeSpaceBytes(): Promise<number>;
   /** Includes what a killed `writeFile` left, under a name that starts with its `localPath`. */
   listFiles(): Promise<StoredFile[]>;
-  /** Replaces any existing file. If it rejects, no partial file remains. */
-  writeFile(localPath: string, content: Uint8Array): Promise<void>;
+  /**
+   * Replaces any existing file with the concatenation of `parts`, which may be
+   * generated lazily. If it rejects, no partial file remains.
+   */
+  writeFile(localPath: string, parts: Iterable<Uint8Array>): Promise<void>;
   /** Resolves if the file does not exist. */
   deleteFile(localPath: string): Promise<void>;
 }

@@ -38,19 +38,21 @@ export function createFileStorage(
     }
   }
 
-  async function writeChunks(absolutePath: string, content: Uint8Array) {
-    await fileSystem.writeFile(absolutePath, '', 'base64');
-    for (let offset = 0; offset < content.length; offset += CHUNK_SIZE_BYTES) {
-      const chunk = content.subarray(offset, offset + CHUNK_SIZE_BYTES);
+  async function appendInChunks(absolutePath: string, part: Uint8Array) {
+    for (let offset = 0; offset < part.length; offset += CHUNK_SIZE_BYTES) {
+      const chunk = part.subarray(offset, offset + CHUNK_SIZE_BYTES);
       await fileSystem.appendFile(absolutePath, fromByteArray(chunk), 'base64');
     }
   }
 
-  async function writeFile(localPath: string, content: Uint8Array) {
+  async function writeFile(localPath: string, parts: Iterable<Uint8Array>) {
     const partialPath = `${localPath}.part`;
     await createDirectory();
     try {
-      await writeChunks(getAbsolutePath(partialPath), content);
+      await fileSystem.writeFile(getAbsolutePath(partialPath), '', 'base64');
+      for (const part of parts) {
+        await appendInChunks(getAbsolutePath(partialPath), part);
+      }
       // On iOS, moveFile rejects if the destination exists.
       await deleteFile(localPath);
       await fileSystem.moveFile(
