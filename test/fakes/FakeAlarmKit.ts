@@ -1,7 +1,4 @@
-import {
-  getNextOccurrence,
-  ALL_WEEKDAYS,
-} from '../../src/domain/alarms/occurrence';
+import {getFirstOccurrence} from '../../src/domain/alarms/occurrence';
 import {SECOND_MS} from '../../src/domain/time/units';
 import type {
   AlarmKitAuthorization,
@@ -20,17 +17,9 @@ interface SystemAlarm {
 }
 
 function getAlertTimeMs(request: AlarmKitRequest): number {
-  const {fixedAtSec, repeatDays} = request;
-  if (fixedAtSec !== null) {
-    return fixedAtSec * SECOND_MS;
-  }
-  const schedule = {
-    ...request,
-    repeatDays: repeatDays.length > 0 ? repeatDays : ALL_WEEKDAYS,
-    dueDate: null,
-    lastOccurrenceDate: null,
-  };
-  return getNextOccurrence(schedule, Date.now())?.timeMs ?? Infinity;
+  return request.fixedAtSec === null
+    ? getFirstOccurrence(request, Date.now()).timeMs
+    : request.fixedAtSec * SECOND_MS;
 }
 
 const isAlerting = ({timeMs}: SystemAlarm) => timeMs <= Date.now();

@@ -7,8 +7,8 @@ import {
 } from '../time/format';
 import {MINUTE_MS} from '../time/units';
 import {addDays, getLocalDate, type TimeOfDay} from '../time/wallClock';
-import type {Alarm} from './alarm';
-import {ALL_WEEKDAYS} from './occurrence';
+import {isOneTime, type Alarm} from './alarm';
+import {ALL_WEEKDAYS, getNextOccurrence} from './occurrence';
 
 const DAY_MIN = 24 * 60;
 const REPEAT_NAMES: Record<string, string> = {
@@ -71,6 +71,19 @@ export function formatRelativeDay(timeMs: number, nowMs: number): string {
     return 'Today';
   }
   return date === addDays(today, 1) ? 'Tomorrow' : dayjs(timeMs).format('dddd');
+}
+
+/** The repeat days, or the day on which a one-time alarm will ring. */
+export function formatAlarmDays(
+  alarm: Alarm,
+  firstWeekday: number,
+  nowMs: number,
+): string {
+  const occurrence =
+    alarm.enabled && isOneTime(alarm) && getNextOccurrence(alarm, nowMs);
+  return occurrence
+    ? formatRelativeDay(occurrence.timeMs, nowMs)
+    : formatRepeatDays(alarm.repeatDays, firstWeekday);
 }
 
 function formatTimeUntilWith(

@@ -10,7 +10,7 @@ import {
 } from './alarm';
 import {
   getLatestOccurrence,
-  getNextDailyOccurrence,
+  getFirstOccurrence,
   getNextRingMs,
 } from './occurrence';
 
@@ -50,7 +50,7 @@ export function armAlarm(
       ? previousArmedAtSec + 1
       : nowSec;
   const dueOccurrence = isOneTime(settings)
-    ? getNextDailyOccurrence(settings, armedAtSec * SECOND_MS)
+    ? getFirstOccurrence(settings, armedAtSec * SECOND_MS)
     : null;
   return {
     ...settings,

@@ -25,7 +25,7 @@ export interface UpcomingAlarm {
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-// A week, plus a day at each end for a time that a clock change shifts across midnight.
+// Today, a week, and yesterday for a time that a clock change shifts across midnight.
 const SEARCH_DAY_COUNT = 9;
 
 export function occursOnDate(schedule: AlarmSchedule, date: string): boolean {
@@ -88,21 +88,22 @@ export function getLatestOccurrence(
   );
 }
 
-/** The next time that the local clock shows `hour`:`minute`. */
-export function getNextDailyOccurrence(
-  {hour, minute}: Pick<Alarm, 'hour' | 'minute'>,
+/** When an alarm that is switched on at `afterMs` rings first. */
+export function getFirstOccurrence(
+  settings: Pick<Alarm, 'hour' | 'minute' | 'repeatDays'>,
   afterMs: number,
-): Occurrence | null {
-  return getNextOccurrence(
-    {
-      hour,
-      minute,
-      repeatDays: ALL_WEEKDAYS,
-      dueDate: null,
-      lastOccurrenceDate: null,
-    },
+): Occurrence {
+  const repeatDays = isOneTime(settings) ? ALL_WEEKDAYS : settings.repeatDays;
+  const occurrence = getNextOccurrence(
+    {...settings, repeatDays, dueDate: null, lastOccurrenceDate: null},
     afterMs,
   );
+  if (!occurrence) {
+    throw new Error(
+      `repeatDays [${repeatDays}] contains no weekday from 0 to 6`,
+    );
+  }
+  return occurrence;
 }
 
 /** The alarm's next snooze or occurrence. Null if it is off. */

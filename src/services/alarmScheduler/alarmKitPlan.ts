@@ -6,7 +6,7 @@ import {
 } from '../../domain/alarms/alarm';
 import {getFadeEndSec} from '../../domain/alarms/alarmTransitions';
 import {
-  getNextDailyOccurrence,
+  getFirstOccurrence,
   getNextOccurrence,
 } from '../../domain/alarms/occurrence';
 import {SECOND_MS} from '../../domain/time/units';
@@ -28,7 +28,7 @@ function getOccurrenceTime(alarm: Alarm, nowMs: number): RequestTime | null {
   }
   const localTime = new Date(timeMs);
   const isRelative =
-    timeMs === getNextDailyOccurrence(alarm, nowMs)?.timeMs &&
+    timeMs === getFirstOccurrence(alarm, nowMs).timeMs &&
     localTime.getHours() === alarm.hour &&
     localTime.getMinutes() === alarm.minute;
   return {key: 'once', fixedAtSec: isRelative ? null : timeMs / SECOND_MS};

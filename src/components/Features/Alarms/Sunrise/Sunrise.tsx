@@ -1,0 +1,35 @@
+import {useEffect} from 'react';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {DEFAULT_ALARM_SOUND_ID} from '../../../../domain/alarms/alarm';
+import SceneImage from '../../../UI/SceneImage';
+import styles from './styles';
+
+interface SunriseProps {
+  /** When the scene reaches its full brightness. */
+  endMs: number;
+}
+
+const INITIAL_DIMMING = 0.5;
+
+/** A dawn that brightens while the sound fades in. */
+export default function Sunrise({endMs}: SunriseProps) {
+  const dimming = useSharedValue(INITIAL_DIMMING);
+  const dimmingStyle = useAnimatedStyle(() => ({opacity: dimming.get()}));
+
+  useEffect(() => {
+    const duration = Math.max(0, endMs - Date.now());
+    dimming.set(withTiming(0, {duration, easing: Easing.linear}));
+  }, [dimming, endMs]);
+
+  return (
+    <>
+      <SceneImage artworkId={DEFAULT_ALARM_SOUND_ID} />
+      <Animated.View style={[styles.dimming, dimmingStyle]} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Plus from 'lucide-react-native/icons/plus';
+import {View, type ListRenderItemInfo} from 'react-native';
+import Animated, {LinearTransition} from 'react-native-reanimated';
+import AlarmProblemBanner from '../../../components/Features/Alarms/AlarmProblemBanner';
+import AlarmRow from '../../../components/Features/Alarms/AlarmRow';
+import NextAlarmCard from '../../../components/Features/Alarms/NextAlarmCard';
+import WidgetHint from '../../../components/Features/Alarms/WidgetHint';
+import MiniPlayer from '../../../components/Features/Playback/MiniPlayer';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import TabHeader from '../../../components/layout/TabHeader';
+import EmptyState from '../../../components/UI/EmptyState';
+import PillButton from '../../../components/UI/PillButton';
+import routes from '../../../constants/routes';
+import type {Alarm} from '../../../domain/alarms/alarm';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectSortedAlarms} from '../../../redux/selectors/alarms';
+import {durations} from '../../../theme';
+import styles from './styles';
+
+const ROW_TRANSITION = LinearTransition.duration(durations.transitionMs);
+
+function renderRow({item}: ListRenderItemInfo<Alarm>) {
+  return <AlarmRow alarm={item} />;
+}
+
+export default function AlarmList() {
+  const navigation = useNavigation();
+  const alarms = useAppSelector(selectSortedAlarms);
+  const hasAlarms = alarms.length > 0;
+  const openEditor = () => navigation.navigate(routes.ALARM_EDITOR);
+
+  return (
+    <ScreenFrame isTab>
+      <TabHeader title="Alarms">
+        <PillButton
+          title="Add"
+          label="Add alarm"
+          icon={Plus}
+          size="chip"
+          onPress={openEditor}
+        />
+      </TabHeader>
+      <Animated.FlatList
+        data={alarms}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        itemLayoutAnimation={ROW_TRANSITION}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <AlarmProblemBanner />
+            {hasAlarms && <NextAlarmCard />}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyState
+              icon={AlarmClock}
+              title="No alarms yet"
+              message="Wake up to a sound that rises slowly from silence."
+              button={{title: 'Set an alarm', onPress: openEditor}}
+            />
+          </View>
+        }
+        ListFooterComponent={hasAlarms ? WidgetHint : null}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      <MiniPlayer />
+    </ScreenFrame>
+  );
+}
