@@ -4,9 +4,12 @@ import {launchStore} from '../src/redux/launchStore';
 import {createAppBlocker} from '../src/services/appBlocker/createAppBlocker';
 import {GraphAudioEngine} from '../src/services/audioEngine/GraphAudioEngine';
 import {createNotificationScheduler} from '../src/services/notificationScheduler/createNotificationScheduler';
+import {FakeAlarmSystem} from '../test/fakes/FakeAlarmSystem';
+import {FakeLockScreenWidget} from '../test/fakes/FakeLockScreenWidget';
 import {FakeNativeBlocker} from '../test/fakes/FakeNativeBlocker';
 import {FakeNotificationCenter} from '../test/fakes/FakeNotificationCenter';
 import {createDownloadStandIns} from './downloads/createDownloadStandIns';
+import {DownloadsPanel} from './downloads/DownloadsPanel';
 import {AudioPanel} from './playback/AudioPanel';
 import {BrowserAudioOutput} from './playback/BrowserAudioOutput';
 import {previewComponents} from './previewComponents';
@@ -21,9 +24,12 @@ const audioOutput = new BrowserAudioOutput(localPath =>
   downloadStandIns.fileStorage.readFile(localPath),
 );
 
+const audioEngine = new GraphAudioEngine(audioOutput);
+
 const store = launchStore({
+alarmScheduler: new FakeAlarmSystem().createScheduler(audioEngine, createNotificationScheduler(new FakeNotificationCenter())), lockScreenWidget: new FakeLockScreenWidget(),
   ...downloadStandIns,
-  audioEngine: new GraphAudioEngine(audioOutput),
+  audioEngine,
   keyValueStorage: {
     getItem: async key => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),
@@ -51,6 +57,7 @@ panel.id = 'panel';
 createRoot(panel).render(
   <>
     <SystemPanel />
+    <DownloadsPanel />
     <AudioPanel output={audioOutput} />
   </>,
 );

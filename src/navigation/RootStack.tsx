@@ -3,10 +3,13 @@ import {
   TransitionPresets,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Timer from 'lucide-react-native/icons/timer';
 import routes from '../constants/routes';
+import AlarmEditor from '../screen/Alarms/AlarmEditor';
+import AlarmList from '../screen/Alarms/AlarmList';
 import Library from '../screen/Library/Library';
 import Mixer from '../screen/Mixes/Mixer';
 import Play from '../screen/Playback/Play';
@@ -48,6 +51,11 @@ function Tabs() {
         component={Focus}
         options={{icon: Timer}}
       />
+      <Tab.Screen
+        name={routes.ALARMS}
+        component={AlarmList}
+        options={{icon: AlarmClock}}
+      />
     </Tab.Navigator>
   );
 }
@@ -59,6 +67,11 @@ export default function RootStack() {
       <Stack.Screen
         name={routes.MIXER}
         component={Mixer}
+        options={EDITOR_OPTIONS}
+      />
+      <Stack.Screen
+        name={routes.ALARM_EDITOR}
+        component={AlarmEditor}
         options={EDITOR_OPTIONS}
       />
       <Stack.Screen name={routes.SETTINGS} component={Settings} />

@@ -29,6 +29,7 @@ export class FakeDevice {
 
   constructor(readonly platform: 'ios' | 'android' = 'ios') {
     this.nativeBlocker = new FakeNativeBlocker(platform);
+    this.alarmSystem.platform = platform;
   }
 
   createServices(process: AppProcess): Services {

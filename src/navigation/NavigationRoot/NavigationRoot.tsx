@@ -12,6 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectIsAlarmRinging} from '../../redux/selectors/alarms';
 import {selectPendingRoute} from '../../redux/selectors/notifications';
 import {pendingRouteOpened} from '../../redux/slice/notificationsSlice';
+import AlarmRinging from '../../screen/Alarms/AlarmRinging';
 import {colors} from '../../theme';
 import {createLinking} from '../linking';
 import RootStack from '../RootStack';
@@ -53,6 +54,11 @@ export default function NavigationRoot({initialUrl}: NavigationRootProps) {
       <View aria-hidden={isAlarmRinging} style={styles.stack}>
         <RootStack />
       </View>
+      {isAlarmRinging && (
+        <View style={styles.ringing}>
+          <AlarmRinging />
+        </View>
+      )}
       <ToastOutlet style={{bottom: insets.bottom + TOAST_CLEARANCE}} />
     </NavigationContainer>
   );

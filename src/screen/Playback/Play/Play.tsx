@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import {ScrollView, View} from 'react-native';
+import NextAlarmChip from '../../../components/Features/Alarms/NextAlarmChip';
 import BlockAppsCard from '../../../components/Features/Blocking/BlockAppsCard';
 import NowPlaying from '../../../components/Features/Playback/NowPlaying';
 import SoundPrompt from '../../../components/Features/Playback/SoundPrompt';
@@ -43,6 +44,7 @@ export default function Play() {
             variant="onArtwork"
             onPress={() => navigation.navigate(routes.SETTINGS)}
           />
+          <NextAlarmChip />
         </View>
         <View style={styles.controls}>
           <View style={styles.controlsScrim}>
