@@ -122,7 +122,7 @@ export function renderMorningBells(random: Random): Stereo {
       });
     melody.forEach(note => addNote(note, note[0] === 0 ? 0 : -2));
     chord.forEach((midiNote, index) =>
-      addNote([[0, 0.5, 1.5][index], midiNote], -8),
+      addNote([[0, 0.5, 1.5][index], midiNote], -10),
     );
   });
   return addReverb(loop, random, {decaySec: 2, wetDb: -10});

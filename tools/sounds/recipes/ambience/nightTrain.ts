@@ -1,6 +1,7 @@
 import {
   createStereo,
   dbToGain,
+  fadeEdges,
   narrowStereo,
   type Mono,
   type Stereo,
@@ -31,10 +32,10 @@ import type {Recipe} from '../../recipe';
 const RAIL_INTERVAL_SEC = 1.45;
 /** Each joint is crossed by this carriage's last bogie and the next one's first. */
 const AXLES = [
-  {delaySec: 0, levelDb: -2, pan: -0.3, bodyHz: 118},
+  {delaySec: 0, levelDb: -2, pan: -0.25, bodyHz: 118},
   {delaySec: 0.145, levelDb: 0, pan: -0.2, bodyHz: 104},
-  {delaySec: 0.44, levelDb: -5, pan: 0.25, bodyHz: 126},
-  {delaySec: 0.585, levelDb: -3, pan: 0.35, bodyHz: 96},
+  {delaySec: 0.44, levelDb: -3, pan: 0.2, bodyHz: 126},
+  {delaySec: 0.585, levelDb: -1.5, pan: 0.25, bodyHz: 96},
 ];
 const FLOOR_MODE_RATIOS = [0.62, 1, 1.5, 2.1, 2.7, 3.6];
 
@@ -42,14 +43,21 @@ const FLOOR_MODE_RATIOS = [0.62, 1, 1.5, 2.1, 2.7, 3.6];
 function renderWheelImpact(random: Random, bodyHz: number): Mono {
   const modes = FLOOR_MODE_RATIOS.map(ratio => ({
     frequencyHz: bodyHz * ratio * random.uniform(0.96, 1.04),
-    decaySec: random.uniform(0.12, 0.22),
+    decaySec: random.uniform(0.18, 0.3),
     gain: random.uniform(0.4, 1) * random.pick([-1, 1]),
   }));
   return combineGrains(
     [renderModes(modes, 0.003), 0],
-    [renderBurst(random, 0.2, bandPass(bodyHz * 2.8, 1.2), lowPass(1500)), -1],
     [
-      renderBurst(random, 0.11, bandPass(bodyHz * 8, 1.3), lowPass(3500)),
+      fadeEdges(
+        renderBurst(random, 0.32, bandPass(bodyHz * 2.2, 1.2), lowPass(1500)),
+        0.006,
+        0,
+      ),
+      0,
+    ],
+    [
+      renderBurst(random, 0.26, bandPass(bodyHz * 8, 1.3), lowPass(3500)),
       -7,
       random.uniform(0.002, 0.012),
     ],
@@ -130,9 +138,9 @@ export const NIGHT_TRAIN: Recipe = {
           ),
           0.6,
         ),
-        -1.5,
+        -4,
       ],
-      [addTurbulence(context, rolling, 3, 2.5), -10],
+      [addTurbulence(context, rolling, 3, 2.5), -12],
       [addReverb(fittings, random, {decaySec: 0.3, wetDb: -5}), -21],
     );
   },

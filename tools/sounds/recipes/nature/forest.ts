@@ -67,8 +67,8 @@ export const FOREST: Recipe = {
     });
     return mixLayers(
       [createBirds([-0.55, 0.6], [0.92, 1.02], -9), 0],
-      [createBirds([0.2], [0.68, 0.78], -4), -2],
-      [createBirds([-0.85, 0.85], [0.5, 0.6], 2), -5],
+      [createBirds([0.35], [0.68, 0.78], -4), -2],
+      [createBirds([-0.5], [0.5, 0.6], 2), -6],
       [addReverb(dove, random, {decaySec: 1.5, wetDb: -2}), -9],
       [createBreeze(context), -9],
     );

@@ -81,7 +81,7 @@ export const RAINFOREST: Recipe = {
     return mixLayers(
       [
         addTurbulence(context, filterLoop(insects, highShelf(5000, -4)), 7, 3),
-        -1,
+        -3,
       ],
       [addCanopy(filterLoop(farBirds, highPass(900)), -3), -4],
       [addCanopy(calls, -2), 1],

@@ -122,10 +122,10 @@ export const SUMMER_NIGHT: Recipe = {
       speed: [0.97, 1.03],
     });
     return mixLayers(
-      [createCrickets(context, 3, -9, createFieldCricket), 0],
-      [createCrickets(context, 18, 4, createFieldCricket), -4],
-      [createCrickets(context, 5, 0, createTreeCricket), -3],
-      [addTurbulence(context, cicadas, 8, 3), -12],
+      [createCrickets(context, 3, -13, createFieldCricket), 0],
+      [createCrickets(context, 18, 4, createFieldCricket), -7],
+      [createCrickets(context, 4, -3, createTreeCricket), -5],
+      [addTurbulence(context, cicadas, 8, 3), -16],
       [filterLoop(createBreeze(context), lowPass(900, 0.5)), -12],
     );
   },
