@@ -43,6 +43,11 @@ const STORAGE_REFUSAL_TOAST: Toast = {
   button: {label: 'Settings', route: routes.SETTINGS},
 };
 
+const INTERRUPTION_TOASTS = {
+  ...REFUSAL_TOASTS,
+  offline: {message: 'Download stopped. Retry when you’re back online.'},
+};
+
 function selectQueueInputs(state: RootState) {
   return [
     selectDownloads(state),
@@ -162,7 +167,7 @@ export function startDownloadListeners(
       selectDownloads(state).some(download => isInProgress(download.state))
     ) {
       dispatch(downloadsInterrupted());
-      dispatch(toastShown(REFUSAL_TOASTS[refusal]));
+      dispatch(toastShown(INTERRUPTION_TOASTS[refusal]));
       return;
     }
     if (

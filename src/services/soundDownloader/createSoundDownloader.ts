@@ -8,7 +8,7 @@ import type {
 
 // The `timeout` option of axios limits the whole request on Android, which
 // would fail a slow download.
-export const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** `soundHost` is the URL of the directory that holds the hosted sounds. */
 export function createSoundDownloader(soundHost: string): SoundDownloader {
