@@ -23,7 +23,7 @@ interface LoFiOptions {
 }
 
 const CRACKLES_PER_SEC = 11;
-/** Lowers the chords and melody by about 2.5 dB under each kick. */
+/** Lowers the chords and melody slightly under each kick. */
 const DUCKING_RATIO = 1.25;
 
 /** A record's surface noise: a soft hiss, and clicks of which most are faint. */

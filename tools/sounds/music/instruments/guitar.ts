@@ -1,4 +1,6 @@
 import {decodeMp3} from '../../decode';
+import {filterMono, highPass} from '../../dsp/filter';
+import {midiToHz} from '../../dsp/modal';
 import {CC_BY_3, type Credit} from '../../recipe';
 import {parsePitch} from '../score/pitch';
 import type {Instrument} from '../score/renderPart';
@@ -44,10 +46,10 @@ async function loadSample([name, cents]: [string, number]): Promise<Sample> {
       `${name.replace('#', 's')}.mp3`,
     ),
   );
-  return {
-    rootPitch: parsePitch(name) + cents / 100,
-    audio: prepareSample([mono, mono]),
-  };
+  const rootPitch = parsePitch(name) + cents / 100;
+  // In the high recordings, the body's knock is louder than the string.
+  const filtered = filterMono(mono, highPass(0.7 * midiToHz(rootPitch)));
+  return {rootPitch, audio: prepareSample([filtered, filtered])};
 }
 
 /** A classical guitar from D2 to C#5, filtered to the tone of a fingertip. */

@@ -50,7 +50,7 @@ const TIMELINE = createTimeline({
     [8, 0.08],
     [3, 0.3],
     // The final chord is shortened, so that the pause does not mark the repeat.
-    [1, -0.5],
+    [1, -0.3],
   ],
   dynamics: [0.96, 1.02, 0.96, 1.02, 0.97, 0.95, 0.98, 1.04, 1.1, 1],
   originBar: 0.5,

@@ -63,7 +63,7 @@ export const QUIET_GUITAR: Recipe = {
       jitterSec: 0.009,
       pan: -0.12,
     });
-    return addRoom(mixLayers([melody, -1], [accompaniment, 0]), random, {
+    return addRoom(mixLayers([melody, -0.5], [accompaniment, 0]), random, {
       decaySec: 2.2,
       wetDb: -7,
     });
