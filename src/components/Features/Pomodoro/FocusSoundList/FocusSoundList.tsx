@@ -1,6 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import {View} from 'react-native';
+import {
+  formatMixCaption,
+  OFFLINE_CAPTION,
+} from '../../../../domain/library/captions';
 import {SOUND_CATEGORIES, SOUNDS} from '../../../../domain/library/catalog';
 import {CATEGORY_TITLES} from '../../../../domain/library/categories';
 import {getArtworkSoundId} from '../../../../domain/mixes/mix';
@@ -8,7 +12,6 @@ import {
   isSameItem,
   type PlaybackItem,
 } from '../../../../domain/playback/playbackItem';
-import {formatCount} from '../../../../domain/time/format';
 import {useAppSelector} from '../../../../redux/hooks';
 import {
   selectAvailableSources,
@@ -31,19 +34,17 @@ export default function FocusSoundList({onChoose}: FocusSoundListProps) {
   const mixes = useAppSelector(selectMixes);
   const sources = useAppSelector(selectAvailableSources);
   const isOffline = useAppSelector(selectIsOffline);
-  const missingCaption = isOffline
-    ? 'Available when online'
-    : 'Downloads when chosen';
+  const missingCaption = isOffline ? OFFLINE_CAPTION : 'Downloads when chosen';
 
   function describeItem(item: PlaybackItem) {
     return {...item, isSelected: isSameItem(item, focusItem)};
   }
 
-  const mixChoices = mixes.map(({id, name, layers}) => ({
-    ...describeItem({type: 'mix', id}),
-    title: name,
-    caption: formatCount(layers.length, 'layer'),
-    artworkId: getArtworkSoundId(layers),
+  const mixChoices = mixes.map(mix => ({
+    ...describeItem({type: 'mix', id: mix.id}),
+    title: mix.name,
+    caption: formatMixCaption(mix),
+    artworkId: getArtworkSoundId(mix.layers),
   }));
   const soundSections = SOUND_CATEGORIES.map(category => ({
     title: CATEGORY_TITLES[category],
