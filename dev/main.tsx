@@ -3,13 +3,13 @@ import App from '../App';
 import {launchStore} from '../src/redux/launchStore';
 import {createAppBlocker} from '../src/services/appBlocker/createAppBlocker';
 import {GraphAudioEngine} from '../src/services/audioEngine/GraphAudioEngine';
-import {createNotificationScheduler} from '../src/services/notificationScheduler/createNotificationScheduler';
-import {FakeAlarmSystem} from '../test/fakes/FakeAlarmSystem';
-import {FakeLockScreenWidget} from '../test/fakes/FakeLockScreenWidget';
-import {FakeNativeBlocker} from '../test/fakes/FakeNativeBlocker';
-import {FakeNotificationCenter} from '../test/fakes/FakeNotificationCenter';
+import {AlarmsPanel} from './alarms/AlarmsPanel';
+import {createAlarmStandIns} from './alarms/createAlarmStandIns';
+import {BlockingPanel} from './blocking/BlockingPanel';
+import {PreviewNativeBlocker} from './blocking/PreviewNativeBlocker';
 import {createDownloadStandIns} from './downloads/createDownloadStandIns';
 import {DownloadsPanel} from './downloads/DownloadsPanel';
+import {NotificationsPanel} from './notifications/NotificationsPanel';
 import {AudioPanel} from './playback/AudioPanel';
 import {BrowserAudioOutput} from './playback/BrowserAudioOutput';
 import {previewComponents} from './previewComponents';
@@ -24,10 +24,11 @@ const audioOutput = new BrowserAudioOutput(localPath =>
   downloadStandIns.fileStorage.readFile(localPath),
 );
 
+const nativeBlocker = new PreviewNativeBlocker();
 const audioEngine = new GraphAudioEngine(audioOutput);
 
 const store = launchStore({
-alarmScheduler: new FakeAlarmSystem().createScheduler(audioEngine, createNotificationScheduler(new FakeNotificationCenter())), lockScreenWidget: new FakeLockScreenWidget(),
+  ...createAlarmStandIns(audioEngine),
   ...downloadStandIns,
   audioEngine,
   keyValueStorage: {
@@ -35,10 +36,7 @@ alarmScheduler: new FakeAlarmSystem().createScheduler(audioEngine, createNotific
     setItem: async (key, value) => localStorage.setItem(key, value),
   },
   systemMonitor: previewSystemMonitor,
-  notificationScheduler: createNotificationScheduler(
-    new FakeNotificationCenter(),
-  ),
-  appBlocker: createAppBlocker(new FakeNativeBlocker('ios'), 'ios'),
+  appBlocker: createAppBlocker(nativeBlocker, nativeBlocker.platform),
 });
 
 createRoot(document.getElementById('app')!).render(
@@ -59,5 +57,8 @@ createRoot(panel).render(
     <SystemPanel />
     <DownloadsPanel />
     <AudioPanel output={audioOutput} />
+    <BlockingPanel blocker={nativeBlocker} />
+    <AlarmsPanel />
+    <NotificationsPanel />
   </>,
 );

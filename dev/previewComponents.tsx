@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import type {
   GradientProps,
   PlatformComponents,
-  TimePickerProps,
 } from '../src/components/platformComponents';
+import WheelTimePicker from './alarms/WheelTimePicker';
 
 function Gradient({colors, locations, style}: GradientProps) {
   const stops = colors.map(
@@ -16,22 +16,7 @@ function Gradient({colors, locations, style}: GradientProps) {
   );
 }
 
-function TimePicker({hour, minute, onChange}: TimePickerProps) {
-  return (
-    <input
-      aria-label="Time"
-      type="time"
-      value={[hour, minute]
-        .map(part => String(part).padStart(2, '0'))
-        .join(':')}
-      onChange={({target}) =>
-        onChange({
-          hour: Number(target.value.slice(0, 2)),
-          minute: Number(target.value.slice(3)),
-        })
-      }
-    />
-  );
-}
-
-export const previewComponents: PlatformComponents = {Gradient, TimePicker};
+export const previewComponents: PlatformComponents = {
+  Gradient,
+  TimePicker: WheelTimePicker,
+};

@@ -19,7 +19,8 @@ export const PHONE_SIZES = {
 
 const DEFAULT_TIME = '2027-01-11T09:41:00+01:00';
 const VITE_PATH = 'node_modules/vite/bin/vite.js';
-const VITE_ARGUMENTS = ['--config', 'dev/vite.config.mts'];
+// Each run has its own output directory and port, so runs need no lock against each other.
+const VITE_ARGUMENTS = ['--config', 'dev/vite.config.mts', '--bypass-lock'];
 
 function findChromium(): string {
   return (
@@ -94,7 +95,7 @@ export class PreviewBrowser {
     const server = spawn(
       'node',
       [VITE_PATH, 'preview', ...viteArguments, '--port', '0'],
-      {env},
+      {env, stdio: ['ignore', 'pipe', 'inherit']},
     );
     const address = await waitForAddress(server);
     const browser = await chromium.launch({

@@ -47,15 +47,15 @@ export const gradients = {
   mixerScrim: {
     colors: [
       'rgba(10, 20, 36, 0.6)',
-      'rgba(10, 20, 36, 0.15)',
-      'rgba(19, 33, 59, 0.8)',
+      'rgba(10, 20, 36, 0.4)',
+      'rgba(19, 33, 59, 0.82)',
       '#13213B',
     ],
-    locations: [0, 0.4, 0.72, 1],
+    locations: [0.15, 0.45, 0.78, 1],
   },
   mixerBackground: {
     colors: ['#13213B', '#13213B', '#0F2A42', '#08394A'],
-    locations: [0, 0.4, 0.65, 1],
+    locations: [0, 0.45, 0.7, 1],
   },
   statusBarScrim: createScrim([
     [0, 0.45],

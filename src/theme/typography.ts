@@ -54,3 +54,13 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
 };
 
 export const DEFAULT_MAX_FONT_SCALE = 2;
+
+const LONG_TITLE_LENGTH = 22;
+
+/** Sets a long title smaller, so that it wraps instead of being cut. */
+export function fitTitleVariant(
+  title: string,
+  variant: TextVariant,
+): TextVariant {
+  return title.length > LONG_TITLE_LENGTH ? 'heading' : variant;
+}

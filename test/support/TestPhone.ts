@@ -47,7 +47,10 @@ export class TestPhone {
     this.running?.process.kill();
     this.running = null;
     this.device.audio.releaseResources();
+    // Clearing the timers also resets the fake clock.
+    const nowMs = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
   }
 
   /** Runs `change`, then waits for everything that follows from it without time passing. */

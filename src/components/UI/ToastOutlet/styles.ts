@@ -22,5 +22,9 @@ export default StyleSheet.create({
     boxShadow: `0 8px 24px ${colors.sheetMask}`,
   },
   passive: {pointerEvents: 'none'},
-  message: {flex: 1, paddingVertical: spacing.tiny},
+  message: {
+    flex: 1,
+    paddingVertical: spacing.tiny,
+    paddingRight: spacing.small,
+  },
 });

@@ -9,6 +9,7 @@ import {ScrollView, View} from 'react-native';
 import LayerCard from '../../../components/Features/Mixes/LayerCard';
 import LayerPicker from '../../../components/Features/Mixes/LayerPicker';
 import MixDeletionForm from '../../../components/Features/Mixes/MixDeletionForm';
+import MixerBackground from '../../../components/Features/Mixes/MixerBackground';
 import MixerTitle from '../../../components/Features/Mixes/MixerTitle';
 import MixNameForm from '../../../components/Features/Mixes/MixNameForm';
 import UnsavedMixGuard from '../../../components/Features/Mixes/UnsavedMixGuard';
@@ -17,10 +18,8 @@ import StackHeader from '../../../components/layout/StackHeader';
 import Sheet from '../../../components/Modals/Sheet';
 import Card from '../../../components/UI/Card';
 import EmptyState from '../../../components/UI/EmptyState';
-import GradientFill from '../../../components/UI/GradientFill';
 import IconButton from '../../../components/UI/IconButton';
 import PillButton from '../../../components/UI/PillButton';
-import SceneImage from '../../../components/UI/SceneImage';
 import Typography from '../../../components/UI/Typography';
 import type routes from '../../../constants/routes';
 import {getArtworkSoundId, MAX_LAYER_COUNT} from '../../../domain/mixes/mix';
@@ -33,7 +32,6 @@ import {
 } from '../../../redux/selectors/playback';
 import {saveMixChanges} from '../../../redux/thunks/mixes';
 import {addLayer, startNewMix} from '../../../redux/thunks/playback';
-import {gradients} from '../../../theme';
 import styles from './styles';
 
 type MixerProps = StackScreenProps<StackParamList, typeof routes.MIXER>;
@@ -56,6 +54,9 @@ export default function Mixer({navigation, route}: MixerProps) {
     'picker' | 'name' | 'delete' | null
   >(null);
   const closeSheet = () => setOpenSheet(null);
+  const [titleBottom, setTitleBottom] = useState(0);
+  const artworkId =
+    layers.length > 0 ? getArtworkSoundId(layers) : EMPTY_MIX_ARTWORK_ID;
   const isFull = layers.length >= MAX_LAYER_COUNT;
 
   function chooseLayer(soundId: string) {
@@ -69,26 +70,11 @@ export default function Mixer({navigation, route}: MixerProps) {
     navigation.popToTop();
   }
 
-  const background = (
-    <>
-      <GradientFill stops={gradients.mixerBackground} />
-      <View style={styles.banner}>
-        <View style={styles.scene}>
-          <SceneImage
-            artworkId={
-              layers.length > 0
-                ? getArtworkSoundId(layers)
-                : EMPTY_MIX_ARTWORK_ID
-            }
-          />
-        </View>
-        <GradientFill stops={gradients.mixerScrim} />
-      </View>
-    </>
-  );
-
   return (
-    <ScreenFrame background={background}>
+    <ScreenFrame
+      background={
+        <MixerBackground artworkId={artworkId} contentOffset={titleBottom} />
+      }>
       <StackHeader
         title="Mixer"
         backLabel="Close Mixer"
@@ -104,18 +90,23 @@ export default function Mixer({navigation, route}: MixerProps) {
         )}
       </StackHeader>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.sceneSpace} />
-        <MixerTitle
-          title={mix?.name ?? 'New mix'}
-          layerCount={layers.length}
-          onRename={mix && (() => setOpenSheet('name'))}
-        />
+        <View
+          style={styles.hero}
+          onLayout={({nativeEvent}) =>
+            setTitleBottom(nativeEvent.layout.height)
+          }>
+          <MixerTitle
+            title={mix?.name ?? 'New mix'}
+            layerCount={layers.length}
+            onRename={mix && (() => setOpenSheet('name'))}
+          />
+        </View>
         {layers.length === 0 && (
           <Card>
             <EmptyState
               icon={Layers}
               title="Start with one sound"
-              message="Add up to five layers, then set the volume of each."
+              message="Then layer up to four more on top."
             />
           </Card>
         )}

@@ -3,10 +3,10 @@ import {spacing} from '../../../../theme';
 
 export default StyleSheet.create({
   card: {
-    minHeight: 80,
+    minHeight: 74,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
+    paddingLeft: spacing.gap,
     paddingRight: spacing.tiny,
   },
   body: {flex: 1, marginLeft: spacing.gap},
@@ -15,7 +15,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
     marginTop: spacing.gap,
-    marginBottom: -spacing.tiny,
+    marginBottom: -6,
   },
   title: {flex: 1},
   notice: {justifyContent: 'center', paddingVertical: spacing.small},

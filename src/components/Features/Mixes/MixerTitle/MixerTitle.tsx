@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {View} from 'react-native';
 import {MAX_LAYER_COUNT} from '../../../../domain/mixes/mix';
-import {sizes} from '../../../../theme';
+import {fitTitleVariant, sizes} from '../../../../theme';
 import IconButton from '../../../UI/IconButton';
 import Typography from '../../../UI/Typography';
 import PlayPauseButton from '../../Playback/PlayPauseButton';
@@ -24,9 +24,9 @@ export default function MixerTitle({
       <View style={styles.texts}>
         <View style={styles.name}>
           <Typography
-            variant="title"
+            variant={fitTitleVariant(title, 'title')}
             role="heading"
-            numberOfLines={2}
+            numberOfLines={3}
             style={styles.title}>
             {title}
           </Typography>

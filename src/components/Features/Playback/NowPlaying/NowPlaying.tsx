@@ -6,7 +6,7 @@ import routes from '../../../../constants/routes';
 import {useOpenTab} from '../../../../hooks/useOpenTab';
 import {useAppSelector} from '../../../../redux/hooks';
 import {selectPlaybackCaption} from '../../../../redux/selectors/playback';
-import {sizes} from '../../../../theme';
+import {fitTitleVariant, sizes} from '../../../../theme';
 import IconButton from '../../../UI/IconButton';
 import TapTarget from '../../../UI/TapTarget';
 import Typography from '../../../UI/Typography';
@@ -37,7 +37,10 @@ export default function NowPlaying({title}: NowPlayingProps) {
         <Typography variant="label" color="textSecondary" isCentered>
           {caption}
         </Typography>
-        <Typography variant="display" isCentered numberOfLines={2}>
+        <Typography
+          variant={fitTitleVariant(title, 'display')}
+          isCentered
+          numberOfLines={3}>
           {title}
         </Typography>
       </TapTarget>

@@ -12,7 +12,7 @@ export default StyleSheet.create({
   sound: {flex: 1, maxWidth: 64, alignItems: 'center', gap: 6},
   thumbnail: {
     width: '100%',
-    height: undefined,
+    height: 'auto',
     aspectRatio: 1,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -10,11 +10,10 @@ import {
   TIMER_RANGE_MIN,
   type SleepTimerChoice,
 } from '../../../../domain/sleepTimer/sleepTimer';
-import {formatClockTime} from '../../../../domain/time/format';
 import {MINUTE_MS} from '../../../../domain/time/units';
+import {useFormatClockTime} from '../../../../hooks/useFormatClockTime';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
-import {selectUses24HourClock} from '../../../../redux/selectors/app';
 import {selectSleepTimer} from '../../../../redux/selectors/playback';
 import {
   sleepTimerCancelled,
@@ -33,21 +32,11 @@ interface SleepTimerFormProps {
 const RANGE_TEXT = `${TIMER_RANGE_MIN.min} to ${TIMER_RANGE_MIN.max}`;
 const FADE_STEP_SEC = 10;
 
-function formatSchedule(
-  choice: SleepTimerChoice,
-  nowMs: number,
-  uses24HourClock: boolean,
-): string {
-  const timer = createSleepTimer(choice, nowMs);
-  const fadeTime = formatClockTime(getFadeStartMs(timer), uses24HourClock);
-  return `Fades from ${fadeTime}, silent at ${formatClockTime(getTimerEndMs(timer), uses24HourClock)}`;
-}
-
 export default function SleepTimerForm({onDone}: SleepTimerFormProps) {
   const dispatch = useAppDispatch();
   const lastChoice = useAppSelector(state => state.sleepTimer.lastChoice);
   const isRunning = useAppSelector(state => selectSleepTimer(state) !== null);
-  const uses24HourClock = useAppSelector(selectUses24HourClock);
+  const formatClockTime = useFormatClockTime();
   const nowMs = useNow(MINUTE_MS);
   const [minutesText, setMinutesText] = useState(
     String(lastChoice.durationMin),
@@ -63,6 +52,11 @@ export default function SleepTimerForm({onDone}: SleepTimerFormProps) {
     FADE_RANGE_SEC.max,
     (durationMin ?? Infinity) * 60,
   );
+
+  function formatSchedule(choice: SleepTimerChoice) {
+    const timer = createSleepTimer(choice, nowMs);
+    return `Fades from ${formatClockTime(getFadeStartMs(timer))}, silent at ${formatClockTime(getTimerEndMs(timer))}`;
+  }
 
   function renderOption(
     title: string,
@@ -106,7 +100,7 @@ export default function SleepTimerForm({onDone}: SleepTimerFormProps) {
       <Typography variant="caption" color="textSecondary" isCentered>
         {durationMin === null
           ? 'Choose how long to play'
-          : formatSchedule({durationMin, fadeSec}, nowMs, uses24HourClock)}
+          : formatSchedule({durationMin, fadeSec})}
       </Typography>
       <View role="radiogroup" aria-label="Timer length" style={styles.options}>
         {TIMER_PRESETS_MIN.map(presetMin =>
