@@ -40,7 +40,8 @@ const STYLES = {
     cursor: 'ns-resize',
     touchAction: 'none',
   },
-  neighbor: {fontSize: 34, lineHeight: '56px', opacity: 0.4},
+  period: {fontSize: 28},
+  neighbor: {fontSize: '0.65em', lineHeight: '56px', opacity: 0.4},
 } satisfies Record<string, CSSProperties>;
 
 function listTitles(count: number, getTitle: (index: number) => number) {
@@ -110,7 +111,7 @@ export default function WheelTimePicker({
         onChange={index => onChange({hour, minute: index})}
       />
       {!uses24HourClock && (
-        <div style={{fontSize: 24}}>
+        <div style={STYLES.period}>
           <Wheel
             label="AM or PM"
             titles={['AM', 'PM']}

@@ -100,4 +100,6 @@ export const previewNotificationCenter: NotificationCenter = {
   setResponseListener(listener) {
     responseListener = listener;
   },
+  // The preview's clock changes only while the app is away.
+  setDeliveryListener() {},
 };

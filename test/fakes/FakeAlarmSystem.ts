@@ -17,11 +17,10 @@ const SHORT_EXCERPT: ExcerptShape = {
 
 /** The native side of alarms, under the phone's own schedulers. */
 export class FakeAlarmSystem {
+  platform: 'ios' | 'android' = 'ios';
   readonly alarmKit = new FakeAlarmKit();
   readonly alarmClock = new FakeAlarmClock();
   readonly soundStorage = new FakeFileStorage();
-
-  constructor(private readonly platform: 'ios' | 'android' = 'ios') {}
 
   createScheduler(
     audioEngine: Pick<AudioEngine, 'decodeSource'>,

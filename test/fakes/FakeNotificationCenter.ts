@@ -30,6 +30,8 @@ export class FakeNotificationCenter implements NotificationCenter {
   scheduleCount = 0;
   /** If set, `scheduleNotification` rejects with it. */
   scheduleError: Error | null = null;
+  /** A test calls it to report a delivery in the foreground. */
+  deliveryListener: () => void = () => {};
   readonly openedSettingsPages: SettingsPage[] = [];
 
   private readonly nextDeliveries = new Map<string, Delivery>();
@@ -104,6 +106,10 @@ export class FakeNotificationCenter implements NotificationCenter {
 
   setResponseListener(listener: ResponseListener): void {
     this.listener = listener;
+  }
+
+  setDeliveryListener(listener: () => void): void {
+    this.deliveryListener = listener;
   }
 
   private setNextDelivery(request: NotificationRequest, afterMs: number): void {

@@ -82,20 +82,23 @@ export function createIosAlarmScheduler(
       const usesAlarmKit = (await getAuthorization()) === 'authorized';
       const nowMs = Date.now();
 
-      // If AlarmKit rejects, the notifications that it would replace stay pending.
+      const replaceNotifications = (notifiedAlarms: Alarm[]) =>
+        notificationScheduler.replaceNotifications('alarms', [
+          ...listMissedNotifications(alarms),
+          ...listAlarmNotifications(notifiedAlarms, getSoundFileName, nowMs),
+        ]);
+
       if (usesAlarmKit) {
-        await alarmKit.applyAlarmPlan(
-          JSON.stringify(createAlarmKitPlan(alarms, getSoundFileName, nowMs)),
-        );
+        const plan = createAlarmKitPlan(alarms, getSoundFileName, nowMs);
+        try {
+          await alarmKit.applyAlarmPlan(JSON.stringify(plan));
+        } catch (error) {
+          // It may hold some of the alarms, but ringing twice is better than never.
+          await replaceNotifications(alarms);
+          throw error;
+        }
       }
-      await notificationScheduler.replaceNotifications('alarms', [
-        ...listMissedNotifications(alarms),
-        ...listAlarmNotifications(
-          usesAlarmKit ? [] : alarms,
-          getSoundFileName,
-          nowMs,
-        ),
-      ]);
+      await replaceNotifications(usesAlarmKit ? [] : alarms);
       // Last, so that an alert ends only after its backup has been scheduled.
       await silenceFadingAlarms(alarms);
       await dismissHandledNotifications(alarms);

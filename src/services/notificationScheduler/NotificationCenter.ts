@@ -36,4 +36,6 @@ export interface NotificationCenter {
   dismissDelivered(ids: string[]): Promise<void>;
   /** Takes one listener, which also receives the responses that preceded it. */
   setResponseListener(listener: ResponseListener): void;
+  /** Calls `listener` when a notification comes due in the foreground. */
+  setDeliveryListener(listener: () => void): void;
 }

@@ -6,7 +6,11 @@ import type {NotificationCenter} from './NotificationCenter';
 
 export interface NotificationScheduler extends Pick<
   NotificationCenter,
-  'getAccess' | 'requestPermission' | 'openSettings' | 'setResponseListener'
+  | 'getAccess'
+  | 'requestPermission'
+  | 'openSettings'
+  | 'setResponseListener'
+  | 'setDeliveryListener'
 > {
   /**
    * Makes `requests` the pending notifications of `group`. Idempotent. Skips a

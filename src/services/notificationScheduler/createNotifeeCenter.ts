@@ -28,6 +28,7 @@ export function createNotifeeCenter(
   const {default: notifee, AuthorizationStatus, EventType} = library;
   const isAndroid = platform.OS === 'android';
 
+  let deliveryListener: (() => void) | undefined;
   let resolveListener: (listener: ResponseListener) => void;
   const listenerPromise = new Promise<ResponseListener>(resolve => {
     resolveListener = resolve;
@@ -51,9 +52,12 @@ export function createNotifeeCenter(
   notifee.onBackgroundEvent(forwardResponse);
   notifee.onForegroundEvent(event => {
     const id = event.detail.notification?.id;
-    // Android has no foreground presentation options.
-    if (isAndroid && event.type === EventType.DELIVERED && id) {
-      notifee.cancelDisplayedNotification(id);
+    if (event.type === EventType.DELIVERED && id) {
+      deliveryListener?.();
+      // Android has no foreground presentation options.
+      if (isAndroid) {
+        notifee.cancelDisplayedNotification(id);
+      }
     }
     forwardResponse(event);
   });
@@ -174,5 +178,9 @@ export function createNotifeeCenter(
     },
 
     setResponseListener: listener => resolveListener(listener),
+
+    setDeliveryListener(listener) {
+      deliveryListener = listener;
+    },
   };
 }

@@ -74,6 +74,7 @@ export function createNotificationScheduler(
     requestPermission: () => center.requestPermission(),
     openSettings: page => center.openSettings(page),
     setResponseListener: listener => center.setResponseListener(listener),
+    setDeliveryListener: listener => center.setDeliveryListener(listener),
     setOmissionListener(listener) {
       omissionListener = listener;
     },

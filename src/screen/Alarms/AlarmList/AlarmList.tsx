@@ -64,7 +64,7 @@ export default function AlarmList() {
             />
           </View>
         }
-        ListFooterComponent={hasAlarms ? WidgetHint : null}
+        ListFooterComponent={hasAlarms ? WidgetHint : undefined}
         style={styles.list}
         contentContainerStyle={styles.content}
       />

@@ -1,0 +1,2 @@
+/** Provided by TimeZoneEnvironment.js. Lasts until the end of the test. */
+declare function setTimeZone(zone: string): void;
