@@ -32,15 +32,15 @@ export class DecodedAudioCache {
 
   constructor(private readonly handlers: CacheHandlers) {}
 
-  /** Decodes in the order of `sources`. */
-  retainSources(sources: SoundSource[]): void {
+  /** Decodes in the order of `sources`. Never rejects. */
+  retainSources(sources: SoundSource[]): Promise<void> {
     this.sources = sources;
     for (const soundId of this.entries.keys()) {
       if (!this.isRetained(soundId)) {
         this.entries.delete(soundId);
       }
     }
-    this.decodeMissingSources();
+    return this.decodeMissingSources();
   }
 
   getEntry(soundId: string): CacheEntry | undefined {
