@@ -1,4 +1,5 @@
 import {DEFAULT_DURATIONS} from '../../src/domain/pomodoro/durations';
+import {listElapsedFocusWindows} from '../../src/domain/pomodoro/focusedTime';
 import {createSession, pauseSession} from '../../src/domain/pomodoro/session';
 import {tapControl} from '../automation/pageActions';
 import type {Scenario} from '../automation/Scenario';
@@ -13,6 +14,7 @@ function createRunningState(startTime: string, durations = DEFAULT_DURATIONS) {
 }
 
 const runningState = createRunningState('09:04');
+const PAUSE_MS = parseScenarioTime('09:40');
 const LONGEST_DURATIONS = {
   focusMin: 90,
   shortBreakMin: 30,
@@ -28,7 +30,8 @@ const scenarios: Scenario[] = [
     storedState: {
       focus: {
         ...runningState,
-        session: pauseSession(runningState.session, parseScenarioTime('09:40')),
+        focusLog: listElapsedFocusWindows(runningState.session, PAUSE_MS),
+        session: pauseSession(runningState.session, PAUSE_MS),
       },
     },
   },

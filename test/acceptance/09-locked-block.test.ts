@@ -40,7 +40,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
 
     const stopButton = screen.getByRole('button', {name: /^Stop block/});
     expect(stopButton).toBeDisabled();
-    expect(stopButton).toHaveTextContent('Stop · 0:01');
+    expect(stopButton).toHaveTextContent(/0:01$/);
     expect(app.device.nativeBlocker.isShielded(VIDEO_APP)).toBe(true);
   });
 

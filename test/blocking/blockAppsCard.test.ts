@@ -92,6 +92,21 @@ describe('setting up on iOS', () => {
   });
 });
 
+test.each([
+  [55, 'Increase', '1 h'],
+  [60, 'Increase', '1 h 15 min'],
+  [75, 'Decrease', '1 h'],
+  [60, 'Decrease', '55 min'],
+  [225, 'Increase', '4 h'],
+])('from %i minutes, %s sets %s', async (durationMin, verb, expectedText) => {
+  const app = await openFocusTab(createBlockingDevice({durationMin}));
+  await app.press(/^Block Apps/);
+
+  await app.press(`${verb} Duration`);
+
+  expect(screen.getByLabelText(`Duration, ${expectedText}`)).toBeOnTheScreen();
+});
+
 describe('setting up on Android', () => {
   async function openAppList(device = createBlockingDevice({}, 'android')) {
     const app = await openFocusTab(device);

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {MINUTE_MS, SECOND_MS} from '../../src/domain/time/units';
 import {FakeDevice} from '../support/FakeDevice';
 import {getGainsAfterRamp} from '../support/focusFixtures';
@@ -65,6 +66,17 @@ test('Skip moves to the break', async () => {
   await app.press('Skip phase');
 
   expect(screen.getByRole('timer')).toHaveTextContent(/Short break5:00/);
+});
+
+test('a screen reader hears a new phase once, and no ticks', async () => {
+  const app = await startSession();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  announce.mockClear();
+
+  await app.press('Skip phase');
+  await app.advanceTime(3 * SECOND_MS);
+
+  expect(announce.mock.calls).toEqual([['Short break']]);
 });
 
 test('a finished session shows its focused time', async () => {

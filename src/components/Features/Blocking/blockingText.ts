@@ -5,9 +5,9 @@ import {
 } from '../../../domain/blocking/block';
 
 export const INTENSITY_DESCRIPTIONS: Record<BlockIntensity, string> = {
-  gentle: `You can open a blocked app after a ${GENTLE_DELAY_SEC}-second wait.`,
-  firm: 'Apps stay blocked until you end the block here.',
-  locked: 'You can’t end the block here before its time.',
+  gentle: `A blocked app opens after a ${GENTLE_DELAY_SEC} s wait.`,
+  firm: 'Apps stay blocked until you tap Stop.',
+  locked: 'Stop is disabled until the time is up.',
 };
 
 export const ACCESS_PROMPTS: Record<BlockingPlatform, string> = {

@@ -36,10 +36,13 @@ export default function Focus() {
         <IconButton
           label="Focus settings"
           icon={SlidersHorizontal}
+          variant="onArtwork"
           onPress={() => setPage('settings')}
         />
       </TabHeader>
+      {/* Taps in the card's sheet pass through this view while the keyboard is open. */}
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         <View style={[styles.timer, {gap}]}>

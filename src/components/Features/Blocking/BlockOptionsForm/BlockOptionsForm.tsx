@@ -38,6 +38,16 @@ const MODE_OPTIONS = [
   {value: 'fixed', title: 'Fixed time'},
 ] as const;
 const DURATION_STEP_MIN = 5;
+const LONG_DURATION = {aboveMin: 60, stepMin: 15};
+
+/** Long durations move in larger steps, so that four hours is not 47 taps away. */
+function snapDuration(previousMin: number, steppedMin: number): number {
+  const {aboveMin, stepMin} = LONG_DURATION;
+  const round = steppedMin > previousMin ? Math.ceil : Math.floor;
+  return steppedMin > aboveMin
+    ? round(steppedMin / stepMin) * stepMin
+    : steppedMin;
+}
 
 export default function BlockOptionsForm({flow}: BlockOptionsFormProps) {
   const dispatch = useAppDispatch();
@@ -83,7 +93,9 @@ export default function BlockOptionsForm({flow}: BlockOptionsFormProps) {
                 range={BLOCK_RANGE_MIN}
                 step={DURATION_STEP_MIN}
                 formatValue={value => formatDuration(value * 60)}
-                onChange={value => changeOptions({durationMin: value})}
+                onChange={value =>
+                  changeOptions({durationMin: snapDuration(durationMin, value)})
+                }
               />
             </FormRow>
           ) : (

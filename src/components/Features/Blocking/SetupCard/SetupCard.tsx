@@ -30,7 +30,10 @@ export default function SetupCard({flow}: SetupCardProps) {
     INTENSITY_TITLES[intensity],
     mode === 'fixed' ? formatDuration(durationMin * 60) : 'In focus',
     selection && formatSelection(selection),
-  ].join(' · ');
+  ]
+    // A line breaks between parts, never inside one.
+    .map(part => part?.replaceAll(' ', '\u00a0'))
+    .join(' · ');
 
   const {caption, button} = {
     checking: {caption: 'Checking access…', button: null},

@@ -12,10 +12,11 @@ import {SECOND_MS} from '../../../../domain/time/units';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppDispatch} from '../../../../redux/hooks';
 import {stopBlock} from '../../../../redux/thunks/blocking';
+import {sizes} from '../../../../theme';
 import Icon from '../../../UI/Icon';
 import PillButton from '../../../UI/PillButton';
 import Typography from '../../../UI/Typography';
-import styles, {LOCK_ICON_SIZE} from './styles';
+import styles from './styles';
 
 interface StopBlockButtonProps {
   block: BlockSession;
@@ -27,6 +28,7 @@ interface StopBlockButtonProps {
 function LockedStopButton({block, size}: StopBlockButtonProps) {
   const endMs = getBlockEndMs(block);
   const remainingSec = (endMs - useNow(SECOND_MS, endMs)) / SECOND_MS;
+  const countdown = formatCountdown(remainingSec);
   return (
     <View
       accessible
@@ -34,13 +36,21 @@ function LockedStopButton({block, size}: StopBlockButtonProps) {
       aria-disabled
       aria-label={`Stop block, locked, ${formatSpokenRemaining(remainingSec)}`}
       style={[styles.pill, size === 'large' && styles.large]}>
-      <Icon icon={Lock} size={LOCK_ICON_SIZE} color="textSecondary" />
-      <Typography
-        variant={size === 'large' ? 'button' : 'caption'}
-        color="textSecondary"
-        isTabular>
-        Stop · {formatCountdown(remainingSec)}
-      </Typography>
+      <Icon icon={Lock} size={sizes.iconSmall} color="textSecondary" />
+      {size === 'large' ? (
+        <Typography variant="button" color="textSecondary" isTabular>
+          Stop · {countdown}
+        </Typography>
+      ) : (
+        <View>
+          <Typography variant="tab" color="textSecondary">
+            Stop
+          </Typography>
+          <Typography variant="caption" isTabular style={styles.countdown}>
+            {countdown}
+          </Typography>
+        </View>
+      )}
     </View>
   );
 }

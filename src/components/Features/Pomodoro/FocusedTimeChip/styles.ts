@@ -10,7 +10,7 @@ export default StyleSheet.create({
     gap: spacing.small,
     paddingHorizontal: spacing.medium,
     borderRadius: radii.round,
-    backgroundColor: colors.control,
+    backgroundColor: colors.controlOnArtwork,
   },
   narrow: {paddingHorizontal: spacing.gap},
   text: {flexShrink: 1},

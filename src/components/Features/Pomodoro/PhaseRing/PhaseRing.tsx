@@ -1,8 +1,5 @@
 import {PHASE_TITLES, type Phase} from '../../../../domain/pomodoro/phases';
-import {
-  formatCountdown,
-  formatSpokenRemaining,
-} from '../../../../domain/time/format';
+import {formatSpokenRemaining} from '../../../../domain/time/format';
 import {SECOND_MS} from '../../../../domain/time/units';
 import Typography from '../../../UI/Typography';
 import CycleDots from '../CycleDots';
@@ -19,6 +16,12 @@ interface PhaseRingProps {
 
 const LARGE_TIME_MIN_DIAMETER = 260;
 
+/** "82:05". Hours would not fit inside the ring. */
+function formatMinuteCountdown(durationSec: number): string {
+  const totalSec = Math.ceil(durationSec);
+  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
+}
+
 export default function PhaseRing({
   phase,
   remainingMs,
@@ -27,10 +30,9 @@ export default function PhaseRing({
   isPaused,
 }: PhaseRingProps) {
   const remainingSec = remainingMs / SECOND_MS;
-  const countdown = formatCountdown(remainingSec);
+  const countdown = formatMinuteCountdown(remainingSec);
   const title = `${PHASE_TITLES[phase.type]}${isPaused ? ' paused' : ''}`;
   const cycleText = `Cycle ${phase.cycle} of ${cycleCount}`;
-  const showsHours = countdown.length > '00:00'.length;
   const runningColor = phase.type === 'focus' ? 'primary' : 'accent';
 
   return (
@@ -44,9 +46,7 @@ export default function PhaseRing({
       </Typography>
       <Typography
         variant={
-          diameter >= LARGE_TIME_MIN_DIAMETER && !showsHours
-            ? 'timeMedium'
-            : 'timeSmall'
+          diameter >= LARGE_TIME_MIN_DIAMETER ? 'timeMedium' : 'timeSmall'
         }
         color={isPaused ? 'textSecondary' : 'text'}
         maxFontSizeMultiplier={1}>

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -29,6 +30,7 @@ export default function SessionControls({height}: SessionControlsProps) {
   const status = useAppSelector(selectSessionStatus);
   const isLocked = useAppSelector(selectIsPomodoroLocked);
   const isPaused = status === 'paused';
+  const toggleIcon = isPaused ? Play : Pause;
 
   if (status === 'idle' || status === 'finished') {
     return (
@@ -62,10 +64,10 @@ export default function SessionControls({height}: SessionControlsProps) {
       />
       <IconButton
         label={isPaused ? 'Resume session' : 'Pause session'}
-        icon={isPaused ? Play : Pause}
+        icon={isLocked ? Lock : toggleIcon}
         variant="primary"
         diameter={height}
-        isFilled
+        isFilled={!isLocked}
         isDisabled={isLocked}
         onPress={() => dispatch(isPaused ? resumePomodoro() : pausePomodoro())}
       />

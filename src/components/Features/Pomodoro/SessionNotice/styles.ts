@@ -6,7 +6,8 @@ export default StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.small,
+    gap: spacing.gap,
+    marginVertical: -spacing.tiny,
   },
   texts: {flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {getPhase} from '../../../../domain/pomodoro/phases';
+import {getPhase, PHASE_TITLES} from '../../../../domain/pomodoro/phases';
 import {
   getRemainingMs,
   type ScheduledPhase,
@@ -14,6 +14,7 @@ import {
 } from '../../../../redux/selectors/pomodoro';
 import FinishedRing from '../FinishedRing';
 import PhaseRing from '../PhaseRing';
+import {useAnnounceChange} from './useAnnounceChange';
 
 interface SessionRingProps {
   diameter: number;
@@ -43,6 +44,14 @@ export default function SessionRing({diameter}: SessionRingProps) {
   const nextDurations = useAppSelector(selectDurations);
   const durations = session?.durations ?? nextDurations;
   const ringProps = {diameter, cycleCount: durations.longBreakInterval};
+  useAnnounceChange(
+    {
+      idle: 'Timer ready',
+      running: PHASE_TITLES[runningPhase?.type ?? 'focus'],
+      paused: 'Timer paused',
+      finished: 'Session complete',
+    }[status],
+  );
 
   if (status === 'finished') {
     return <FinishedRing diameter={diameter} />;
