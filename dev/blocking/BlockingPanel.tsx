@@ -1,3 +1,4 @@
+import type {BlockingPlatform} from '../../src/domain/blocking/access';
 import type {LaunchableApp} from '../../src/native/blockerFormats';
 import {PanelSection} from '../panel/PanelSection';
 import {SettingPicker} from '../panel/SettingPicker';
@@ -7,6 +8,8 @@ import {
   blockerAccess,
   blockerFault,
   blockerPlatform,
+  type BlockerAccess,
+  type BlockerFault,
   type PreviewNativeBlocker,
 } from './PreviewNativeBlocker';
 import {SAMPLE_APPS} from './sampleApps';
@@ -30,19 +33,19 @@ export function BlockingPanel({blocker}: {blocker: PreviewNativeBlocker}) {
           {`Open ${app.label}`}
         </button>
       ))}
-      <SettingPicker
+      <SettingPicker<BlockingPlatform>
         label="Blocker"
         setting={blockerPlatform}
         options={{iOS: 'ios', Android: 'android'}}
         onChange={() => location.reload()}
       />
-      <SettingPicker
+      <SettingPicker<BlockerAccess>
         label="Access"
         setting={blockerAccess}
         options={{Off: 'missing', [partialTitle]: 'partial', On: 'granted'}}
         onChange={() => changeWhileAway(() => {})}
       />
-      <SettingPicker
+      <SettingPicker<BlockerFault>
         label="Fault"
         setting={blockerFault}
         options={{
