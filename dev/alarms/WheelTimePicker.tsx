@@ -44,9 +44,9 @@ const STYLES = {
   neighbor: {fontSize: '0.65em', lineHeight: '56px', opacity: 0.4},
 } satisfies Record<string, CSSProperties>;
 
-function listTitles(count: number, getTitle: (index: number) => number) {
+function listNumbers(count: number): string[] {
   return Array.from({length: count}, (_, index) =>
-    String(getTitle(index)).padStart(2, '0'),
+    String(index).padStart(2, '0'),
   );
 }
 
@@ -97,8 +97,8 @@ export default function WheelTimePicker({
       <div style={STYLES.selection} />
       <Wheel
         label="Hour"
-        titles={listTitles(24, index =>
-          uses24HourClock ? index : index % 12 || 12,
+        titles={listNumbers(24).map((title, index) =>
+          uses24HourClock ? title : String(index % 12 || 12),
         )}
         index={hour}
         onChange={index => onChange({hour: index, minute})}
@@ -106,7 +106,7 @@ export default function WheelTimePicker({
       :
       <Wheel
         label="Minute"
-        titles={listTitles(60, index => index)}
+        titles={listNumbers(60)}
         index={minute}
         onChange={index => onChange({hour, minute: index})}
       />

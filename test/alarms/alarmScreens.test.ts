@@ -35,12 +35,13 @@ describe('list', () => {
     await addAlarm(app, '12:05');
     await addAlarm(app, '00:05');
 
-    const times = screen.getAllByText(/^\d+:\d+ [AP]M$/);
+    const times = screen.getAllByLabelText(/^\d+:\d+ [AP]M$/);
 
-    expect(times).toHaveLength(3);
-    ['12:05 AM', '12:05 PM', '7:00 PM'].forEach((time, index) =>
-      expect(times[index]).toHaveTextContent(time),
-    );
+    expect(times.map(time => time.props['aria-label'])).toEqual([
+      '12:05 AM',
+      '12:05 PM',
+      '7:00 PM',
+    ]);
   });
 
   test('a screen reader can delete an alarm, and Undo schedules it again', async () => {
@@ -95,10 +96,10 @@ describe('list', () => {
   test('the widget hint stays dismissed', async () => {
     const app = await openAlarms();
     await addAlarm(app, '06:30');
-    await app.press('Got it');
+    await app.press('Dismiss widget hint');
     await app.launch();
     await app.openTab('Alarms');
-    expect(screen.queryByText(/See your next alarm/)).toBeNull();
+    expect(screen.queryByText(/next-alarm widget/)).toBeNull();
   });
 
   test('the chip on Play leads to the list', async () => {
@@ -194,6 +195,15 @@ describe('editor', () => {
 });
 
 describe('ringing screen', () => {
+  test('it shows the time in the system’s 12-hour style', async () => {
+    const device = new FakeDevice();
+    device.system.locale = {uses24HourClock: false, firstWeekday: 0};
+    const app = await launchApp(device);
+    await addAlarm(app, '12:05');
+    await app.advanceTo('2027-01-11T12:05');
+    expect(screen.getByLabelText('12:05 PM')).toBeOnTheScreen();
+  });
+
   test('it replaces an open sheet', async () => {
     const app = await openEditor();
     await app.press(/^Sound/);

@@ -193,6 +193,7 @@ describe('clock changes', () => {
     await addAlarm(phone, '09:05', DAILY);
     await phone.advanceTo('2027-01-11T09:05');
     await answerAlarm(phone, 'stop');
+    await phone.setForeground(false);
     setTimeZone('Europe/London');
     await phone.launch();
     await phone.advanceTo('2027-01-11T09:06Z');

@@ -3,9 +3,9 @@ import {spacing} from '../../../theme';
 
 export default StyleSheet.create({
   content: {
-    gap: spacing.medium,
+    gap: spacing.gap,
     paddingHorizontal: spacing.margin,
-    paddingBottom: spacing.gap,
+    paddingBottom: spacing.tiny,
   },
   footer: {
     marginHorizontal: spacing.margin,

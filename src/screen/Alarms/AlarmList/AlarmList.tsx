@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {View, type ListRenderItemInfo} from 'react-native';
 import Animated, {LinearTransition} from 'react-native-reanimated';
 import AlarmProblemBanner from '../../../components/Features/Alarms/AlarmProblemBanner';
 import AlarmRow from '../../../components/Features/Alarms/AlarmRow';
 import NextAlarmCard from '../../../components/Features/Alarms/NextAlarmCard';
+import NoAlarmsCard from '../../../components/Features/Alarms/NoAlarmsCard';
 import WidgetHint from '../../../components/Features/Alarms/WidgetHint';
 import MiniPlayer from '../../../components/Features/Playback/MiniPlayer';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import TabHeader from '../../../components/layout/TabHeader';
-import EmptyState from '../../../components/UI/EmptyState';
 import PillButton from '../../../components/UI/PillButton';
 import routes from '../../../constants/routes';
 import type {Alarm} from '../../../domain/alarms/alarm';
@@ -54,16 +53,7 @@ export default function AlarmList() {
             {hasAlarms && <NextAlarmCard />}
           </View>
         }
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <EmptyState
-              icon={AlarmClock}
-              title="No alarms yet"
-              message="Wake up to a sound that rises slowly from silence."
-              button={{title: 'Set an alarm', onPress: openEditor}}
-            />
-          </View>
-        }
+        ListEmptyComponent={<NoAlarmsCard onAdd={openEditor} />}
         ListFooterComponent={hasAlarms ? WidgetHint : undefined}
         style={styles.list}
         contentContainerStyle={styles.content}

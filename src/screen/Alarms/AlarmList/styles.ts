@@ -11,5 +11,4 @@ export default StyleSheet.create({
     paddingBottom: spacing.gap,
   },
   header: {gap: spacing.gap},
-  empty: {flexGrow: 1, justifyContent: 'center'},
 });

@@ -1,9 +1,11 @@
+import {View} from 'react-native';
 import {formatAlarmTime} from '../../../../domain/alarms/alarmFormat';
 import type {TimeOfDay} from '../../../../domain/time/wallClock';
 import {useAppSelector} from '../../../../redux/hooks';
 import {selectUses24HourClock} from '../../../../redux/selectors/app';
-import {typography, type ColorRole} from '../../../../theme';
+import type {ColorRole} from '../../../../theme';
 import Typography from '../../../UI/Typography';
+import styles from './styles';
 
 interface AlarmTimeProps extends TimeOfDay {
   variant: 'timeSmall' | 'timeMedium' | 'timeLarge';
@@ -18,22 +20,22 @@ export default function AlarmTime({
   color,
 }: AlarmTimeProps) {
   const uses24HourClock = useAppSelector(selectUses24HourClock);
-  const [digits, period] = formatAlarmTime(
-    {hour, minute},
-    uses24HourClock,
-  ).split(' ');
+  const time = formatAlarmTime({hour, minute}, uses24HourClock);
+  const [digits, period] = time.split(' ');
   return (
-    <Typography variant={variant} color={color} numberOfLines={1}>
-      {digits}
+    <View style={styles.row}>
+      <Typography variant={variant} color={color} aria-label={time}>
+        {digits}
+      </Typography>
       {period && (
         <Typography
+          aria-hidden
           variant={variant === 'timeSmall' ? 'body' : 'heading'}
           color={color}
-          maxFontSizeMultiplier={1}
-          style={{lineHeight: typography[variant].lineHeight}}>
-          {` ${period}`}
+          maxFontSizeMultiplier={1}>
+          {period}
         </Typography>
       )}
-    </Typography>
+    </View>
   );
 }

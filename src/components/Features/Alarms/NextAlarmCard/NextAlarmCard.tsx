@@ -10,6 +10,8 @@ import GradientFill from '../../../UI/GradientFill';
 import Typography from '../../../UI/Typography';
 import styles, {SCRIM} from './styles';
 
+const NIGHT_ARTWORK_ID = 'summer-night';
+
 export default function NextAlarmCard() {
   const upcoming = useUpcomingAlarm();
   const label = upcoming
@@ -19,8 +21,10 @@ export default function NextAlarmCard() {
   return (
     <View accessible aria-label={label} style={styles.card}>
       <Image
-        source={getArtwork(DEFAULT_ALARM_SOUND_ID).tile}
-        style={[styles.image, !upcoming && styles.dimmed]}
+        source={
+          getArtwork(upcoming ? DEFAULT_ALARM_SOUND_ID : NIGHT_ARTWORK_ID).tile
+        }
+        style={styles.image}
       />
       <GradientFill stops={SCRIM} />
       <Typography variant="label">

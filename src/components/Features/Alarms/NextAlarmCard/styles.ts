@@ -1,11 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  colors,
-  createScrim,
-  opacities,
-  radii,
-  spacing,
-} from '../../../../theme';
+import {colors, createScrim, radii, spacing} from '../../../../theme';
 
 export const SCRIM = createScrim([
   [0.2, 0],
@@ -23,5 +17,4 @@ export default StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   image: {position: 'absolute', inset: 0, width: 'auto', height: 'auto'},
-  dimmed: {opacity: opacities.unavailableArtwork},
 });

@@ -26,7 +26,7 @@ export default function NextAlarmChip() {
       label={`Next alarm, ${formatRelativeDay(timeMs, nowMs)} at ${time}`}
       icon={AlarmClock}
       size="chip"
-      variant="secondary"
+      variant="onArtwork"
       onPress={() => openTab(routes.ALARMS)}
     />
   );

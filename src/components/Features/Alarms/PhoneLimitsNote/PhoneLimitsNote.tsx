@@ -1,9 +1,11 @@
-import Info from 'lucide-react-native/icons/info';
+import {View} from 'react-native';
 import type {AlarmPath} from '../../../../domain/alarms/alarmReport';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import {selectAlarmAccess} from '../../../../redux/selectors/alarms';
 import {alarmSettingsPageRequested} from '../../../../redux/slice/alarmsSlice';
-import Banner from '../../../UI/Banner';
+import PillButton from '../../../UI/PillButton';
+import Typography from '../../../UI/Typography';
+import styles from './styles';
 
 const NOTES: Record<AlarmPath, string> = {
   alarmClock:
@@ -11,7 +13,7 @@ const NOTES: Record<AlarmPath, string> = {
   alarmKit:
     'Rings at your ringer volume, even in silent mode or a Focus. The full fade-in plays on the ringing screen: tap Open.',
   notification:
-    'The fade-in plays on the ringing screen. The notification itself sounds for 30 seconds at your phone’s volume, and silent mode mutes it.',
+    'The fade-in plays on the ringing screen. The notification sounds for 30 s at your phone’s volume, and silent mode mutes it.',
 };
 
 /** What this phone can and cannot do when the alarm rings. */
@@ -21,15 +23,19 @@ export default function PhoneLimitsNote() {
   if (!access) {
     return null;
   }
-  const settingsButton = {
-    title: 'Allow Alarms in Settings',
-    onPress: () => dispatch(alarmSettingsPageRequested('alarmKit')),
-  };
   return (
-    <Banner
-      icon={Info}
-      message={NOTES[access.path]}
-      button={access.isAlarmKitDenied ? settingsButton : undefined}
-    />
+    <View style={styles.note}>
+      <Typography variant="caption" color="textSecondary">
+        {NOTES[access.path]}
+      </Typography>
+      {access.isAlarmKitDenied && (
+        <PillButton
+          title="Allow Alarms to ring in silent mode"
+          size="chip"
+          variant="accent"
+          onPress={() => dispatch(alarmSettingsPageRequested('alarmKit'))}
+        />
+      )}
+    </View>
   );
 }

@@ -14,7 +14,7 @@ interface SunriseProps {
   endMs: number;
 }
 
-const INITIAL_DIMMING = 0.5;
+const INITIAL_DIMMING = 0.4;
 
 /** A dawn that brightens while the sound fades in. */
 export default function Sunrise({endMs}: SunriseProps) {

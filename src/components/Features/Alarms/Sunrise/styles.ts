@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native';
 import {colors} from '../../../../theme';
 
 export default StyleSheet.create({
-  dimming: {position: 'absolute', inset: 0, backgroundColor: colors.scrim},
+  dimming: {position: 'absolute', inset: 0, backgroundColor: colors.background},
 });

@@ -1,16 +1,19 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import X from 'lucide-react-native/icons/x';
+import {View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import {
   selectAlarmAccess,
   selectIsWidgetHintDismissed,
 } from '../../../../redux/selectors/alarms';
 import {widgetHintDismissed} from '../../../../redux/slice/alarmsSlice';
-import Banner from '../../../UI/Banner';
+import IconButton from '../../../UI/IconButton';
+import Typography from '../../../UI/Typography';
+import styles from './styles';
 
 const ANDROID_HINT =
-  'See your next alarm at a glance: touch and hold the Home screen, tap Widgets and add White Noise Focus.';
+  'To add the next-alarm widget, hold your Home screen and tap Widgets.';
 const IOS_HINT =
-  'See your next alarm on the Lock Screen: touch and hold it, tap Customize and add White Noise Focus.';
+  'To add the next-alarm widget, hold your Lock Screen and tap Customize.';
 
 export default function WidgetHint() {
   const dispatch = useAppDispatch();
@@ -20,10 +23,19 @@ export default function WidgetHint() {
     return null;
   }
   return (
-    <Banner
-      icon={Smartphone}
-      message={path === 'alarmClock' ? ANDROID_HINT : IOS_HINT}
-      button={{title: 'Got it', onPress: () => dispatch(widgetHintDismissed())}}
-    />
+    <View style={styles.hint}>
+      <Typography
+        variant="caption"
+        color="textSecondary"
+        style={styles.message}>
+        {path === 'alarmClock' ? ANDROID_HINT : IOS_HINT}
+      </Typography>
+      <IconButton
+        label="Dismiss widget hint"
+        icon={X}
+        variant="plain"
+        onPress={() => dispatch(widgetHintDismissed())}
+      />
+    </View>
   );
 }
