@@ -48,6 +48,11 @@ async function openSettingsWithDownloads(page: Page) {
   await tapControl(page, 'Settings');
 }
 
+async function openSoundCredits(page: Page) {
+  await tapControl(page, 'Settings');
+  await tapControl(page, 'Sound credits');
+}
+
 async function requestLightRain(page: Page) {
   await openTab(page, 'Library');
   await tapDownload(page, 'Light rain');
@@ -100,11 +105,14 @@ export const SCENARIOS: Scenario[] = [
       await tapControl(page, 'Remove all downloads');
     },
   },
+  {name: 'settings-sound-credits', act: openSoundCredits},
   {
-    name: 'settings-sound-credits',
+    name: 'settings-sound-credits-end',
     async act(page) {
-      await tapControl(page, 'Settings');
-      await tapControl(page, 'Sound credits');
+      await openSoundCredits(page);
+      await page
+        .getByRole('link', {name: 'Source of Lucide'})
+        .scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -2,7 +2,7 @@ import {readdir, readFile} from 'node:fs/promises';
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {SERVER_MODES, type ServerMode} from './serverModes';
+import {SERVER_MODES, type ServerMode} from './serverModes.ts';
 
 const CHUNK_COUNT = 40;
 const CHUNK_INTERVAL_MS = 150;

@@ -1,6 +1,6 @@
 import type {Connect, Plugin} from 'vite';
-import {createSoundHandler} from './createSoundHandler';
-import {SOUND_SERVER_PATH} from './serverModes';
+import {createSoundHandler} from './createSoundHandler.ts';
+import {SOUND_SERVER_PATH} from './serverModes.ts';
 
 /** Serves the files of `directory` from the preview's own port. */
 export function createSoundServerPlugin(directory: string): Plugin {

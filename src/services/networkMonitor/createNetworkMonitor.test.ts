@@ -1,12 +1,14 @@
 import type {NetInfoState} from '@react-native-community/netinfo';
 import {createNetworkMonitor} from './createNetworkMonitor';
 
-function listReportedTypes(state: object) {
+const UNKNOWN_STATE = {type: 'unknown', isConnected: false, details: null};
+
+function listReportedTypes(...states: object[]) {
   const networkTypes: string[] = [];
   createNetworkMonitor({
     configure() {},
     addEventListener(listener) {
-      listener(state as NetInfoState);
+      states.forEach(state => listener(state as NetInfoState));
       return () => {};
     },
   }).subscribe(networkType => networkTypes.push(networkType));
@@ -40,10 +42,17 @@ test('no connection counts as offline', () => {
   ).toEqual(['offline']);
 });
 
-test('reports nothing while the connection is unknown', () => {
+test('reports nothing before the system has answered', () => {
+  expect(listReportedTypes(UNKNOWN_STATE)).toEqual([]);
+});
+
+test('a connection that later becomes unknown counts as offline', () => {
   expect(
-    listReportedTypes({type: 'unknown', isConnected: null, details: null}),
-  ).toEqual([]);
+    listReportedTypes(
+      {type: 'wifi', isConnected: true, details: {}},
+      UNKNOWN_STATE,
+    ),
+  ).toEqual(['wifi', 'offline']);
 });
 
 test('turns off the reachability request before subscribing', () => {

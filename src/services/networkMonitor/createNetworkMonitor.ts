@@ -24,8 +24,11 @@ export function createNetworkMonitor(
 
   return {
     subscribe(listener) {
+      // Until the system answers, NetInfo reports "unknown" as not connected.
+      let hasSystemAnswered = false;
       netInfo.addEventListener(state => {
-        if (state.isConnected !== null) {
+        hasSystemAnswered ||= state.type !== 'unknown';
+        if (hasSystemAnswered) {
           listener(getNetworkType(state));
         }
       });

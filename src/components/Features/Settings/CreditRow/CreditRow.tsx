@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {getSound} from '../../../../domain/library/catalog';
 import type {Credit} from '../../../../domain/settings/credits';
+import {sizes} from '../../../../theme';
 import Thumbnail from '../../../UI/Thumbnail';
 import Typography from '../../../UI/Typography';
 import BrowserLink from '../BrowserLink';
@@ -17,16 +18,20 @@ export default function CreditRow({credit}: CreditRowProps) {
   return (
     <View style={styles.row}>
       <View accessible style={styles.summary}>
-        <View style={styles.texts}>
-          <Typography variant="bodyStrong">{work}</Typography>
-          <Typography variant="caption">{author}</Typography>
-          {soundTitles.length > 0 && (
-            <Typography variant="caption" color="textSecondary">
-              Modified for {soundTitles.join(', ')}
-            </Typography>
+        <View style={styles.header}>
+          {artworkId !== undefined && (
+            <Thumbnail artworkId={artworkId} size={sizes.touchTarget} />
           )}
+          <View style={styles.texts}>
+            <Typography variant="bodyStrong">{work}</Typography>
+            <Typography variant="caption">{author}</Typography>
+          </View>
         </View>
-        {artworkId !== undefined && <Thumbnail artworkId={artworkId} />}
+        {soundTitles.length > 0 && (
+          <Typography variant="caption" color="textSecondary">
+            Modified for {soundTitles.join(', ')}
+          </Typography>
+        )}
       </View>
       <View style={styles.links}>
         <BrowserLink

@@ -4,7 +4,7 @@ import {spacing} from '../../../../theme';
 export default StyleSheet.create({
   content: {
     gap: spacing.margin,
-    padding: spacing.margin,
+    paddingHorizontal: spacing.margin,
     paddingTop: spacing.small,
   },
 });
