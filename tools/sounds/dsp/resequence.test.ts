@@ -24,3 +24,16 @@ test('clips shorter than a segment are rejected', () => {
     /No clip is longer/,
   );
 });
+
+test('a short clip is used as much as its share of the material', () => {
+  const clips = [
+    new Float32Array(toFrames(2)).fill(1),
+    new Float32Array(toFrames(8)).fill(-1),
+  ];
+  const [left] = resequence(createTestContext(40), clips, {
+    pans: [0],
+    segmentSec: [1, 1],
+    speed: [1, 1],
+  });
+  assertNear(left.filter(sample => sample > 0).length / left.length, 0.2, 0.05);
+});

@@ -23,22 +23,44 @@ export interface ResequenceOptions {
   keepsLevels?: boolean;
 }
 
-/** Picks an excerpt. Every possible position in `clips` is equally likely. */
-function pickExcerpt(random: Random, clips: Mono[], frameCount: number): Mono {
-  const positionCounts = clips.map(clip =>
-    Math.max(0, clip.length - frameCount),
-  );
-  let position = random.uniform(
-    0,
-    positionCounts.reduce((sum, count) => sum + count),
-  );
-  for (const [index, clip] of clips.entries()) {
-    if (position < positionCounts[index]) {
-      return clip.subarray(position, position + frameCount);
-    }
-    position -= positionCounts[index];
+interface Excerpt {
+  clip: Mono;
+  start: number;
+  end: number;
+}
+
+const CANDIDATE_COUNT = 12;
+
+function getOverlap(a: Excerpt, b: Excerpt): number {
+  return a.clip === b.clip
+    ? Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start))
+    : 0;
+}
+
+/**
+ * Picks the least used of several random excerpts. A purely random choice
+ * favours the middle of each clip, whose repeats then become recognizable.
+ */
+function pickExcerpt(
+  random: Random,
+  clips: Mono[],
+  frameCount: number,
+  history: Excerpt[],
+): Excerpt {
+  const longClips = clips.filter(clip => clip.length >= frameCount);
+  if (longClips.length === 0) {
+    throw new Error(`No clip is longer than a segment of ${frameCount} frames`);
   }
-  throw new Error(`No clip is longer than a segment of ${frameCount} frames`);
+  const candidates = Array.from({length: CANDIDATE_COUNT}, () => {
+    const clip = random.pick(longClips);
+    const start = random.integer(0, clip.length - frameCount);
+    const excerpt = {clip, start, end: start + frameCount};
+    return {
+      excerpt,
+      usage: history.reduce((sum, used) => sum + getOverlap(used, excerpt), 0),
+    };
+  });
+  return candidates.sort((a, b) => a.usage - b.usage)[0].excerpt;
 }
 
 /** Makes a long stereo loop from short mono clips by circular overlap-add. */
@@ -56,14 +78,22 @@ export function resequence(
   const {frameCount, random} = context;
   const durationSec = getDurationSec(context);
   const output = createStereo(frameCount);
+  const history: Excerpt[] = [];
   for (const pan of pans) {
     const offsetSec = random.uniform(0, durationSec);
     listSpacedTimes(context, segmentSec).forEach((timeSec, index, timesSec) => {
       const lengthSec =
         (timesSec[index + 1] ?? durationSec) - timeSec + crossfadeSec;
       const segmentSpeed = random.logUniform(...speed);
+      const excerpt = pickExcerpt(
+        random,
+        clips,
+        toFrames(lengthSec * segmentSpeed),
+        history,
+      );
+      history.push(excerpt);
       const segment = resample(
-        pickExcerpt(random, clips, toFrames(lengthSec * segmentSpeed)),
+        excerpt.clip.subarray(excerpt.start, excerpt.end),
         segmentSpeed,
       );
       addToLoop(output, fadeEdges(segment, crossfadeSec, crossfadeSec), {

@@ -115,7 +115,7 @@ export async function createCafeRoom(
   });
   const nearVoices = resequence(context, murmur, {
     pans: [-0.55, 0.55],
-    segmentSec: [1, 2.1],
+    segmentSec: [0.9, 1.8],
     crossfadeSec: 0.2,
     speed: [0.93, 1.05],
   });
