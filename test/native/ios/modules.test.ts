@@ -8,6 +8,8 @@ const MODULES = [
   {moduleName: 'NativeLockScreenWidget', service: 'LockScreenWidgetService'},
 ];
 
+const CPP_MODULE_NAME = 'NativeTimeZoneCache';
+
 const SWIFT_TYPES: Record<string, string> = {
   'NSString *': 'String',
   RCTPromiseResolveBlock: '@escaping RCTPromiseResolveBlock',
@@ -29,6 +31,17 @@ function capture(source: string, pattern: RegExp): string {
 
 function captureAll(source: string, pattern: RegExp): string[] {
   return [...source.matchAll(pattern)].map(([, text = '']) => text);
+}
+
+function readAdapter(moduleName: string) {
+  const className = capture(
+    providerSource,
+    new RegExp(`@"${moduleName}": @"(\\w+)"`),
+  );
+  const adapter = listProjectFiles('ios', new RegExp(`/${className}\\.mm$`))
+    .map(readProjectFile)
+    .join('');
+  return {className, adapter};
 }
 
 /** The void methods between `heading` and its `@end`, each on one line. */
@@ -59,19 +72,22 @@ function describeSwiftMethod(method: string) {
 }
 
 test('the checks cover each module that codegen generates for iOS', () => {
-  expect(captureAll(specHeader, /@protocol (\w+)Spec /g)).toEqual(
-    MODULES.map(({moduleName}) => moduleName),
+  expect(captureAll(specHeader, /@protocol (\w+)Spec /g)).toEqual([
+    ...MODULES.map(({moduleName}) => moduleName),
+    CPP_MODULE_NAME,
+  ]);
+});
+
+test('the registered provider returns the C++ module', () => {
+  const {className, adapter} = readAdapter(CPP_MODULE_NAME);
+  expect(adapter).toContain(`${className} : NSObject <RCTModuleProvider>`);
+  expect(capture(adapter, /make_shared<facebook::react::(\w+)>/)).toBe(
+    CPP_MODULE_NAME,
   );
 });
 
 describe.each(MODULES)('$moduleName', ({moduleName, service}) => {
-  const className = capture(
-    providerSource,
-    new RegExp(`@"${moduleName}": @"(\\w+)"`),
-  );
-  const adapter = listProjectFiles('ios', new RegExp(`/${className}\\.mm$`))
-    .map(readProjectFile)
-    .join('');
+  const {className, adapter} = readAdapter(moduleName);
   const specMethods = listMethods(specHeader, `@protocol ${moduleName}Spec`);
 
   test('is registered under its name', () => {

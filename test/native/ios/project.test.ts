@@ -56,12 +56,25 @@ describe('references', () => {
       expect.arrayContaining(listProjectFiles('ios/Shared', SOURCE_FILE)),
     );
   });
+
+  test('the app compiles each C++ source file', () => {
+    expect(listPhaseFiles(APP_TARGET, 'Sources')).toEqual(
+      expect.arrayContaining(listProjectFiles('cpp', /\.cpp$/)),
+    );
+  });
+
+  // Xcode's header map has only the headers that the project references.
+  test('the project references each C++ header', () => {
+    expect(listReferencedFiles()).toEqual(
+      expect.arrayContaining(listProjectFiles('cpp', /\.h$/)),
+    );
+  });
 });
 
 describe.each(TARGETS)('%s', targetName => {
   test('compiles its own directory, and otherwise only shared files', () => {
     const ownSources = listPhaseFiles(targetName, 'Sources').filter(
-      filePath => !filePath.startsWith('ios/Shared/'),
+      filePath => !/^(ios\/Shared|cpp)\//.test(filePath),
     );
     expect(ownSources.sort()).toEqual(
       listProjectFiles(`ios/${targetName}`, SOURCE_FILE).sort(),

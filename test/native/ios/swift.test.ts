@@ -1,5 +1,10 @@
 import {listSyntaxErrors} from '../support/syntax';
-import {swiftFiles, type SwiftFile} from './swiftSources';
+import {
+  findTexts,
+  getDeclaration,
+  swiftFiles,
+  type SwiftFile,
+} from './swiftSources';
 import {BLOCK_EXTENSIONS, listPhaseFiles, TARGETS} from './xcodeProject';
 
 const DECISION_FILES = [
@@ -12,13 +17,14 @@ const DECISION_FILES = [
 const FRAMEWORK_SYMBOLS = {
   AlarmKit: /^Alarm(Manager|Attributes|Presentation|Metadata)$/,
   AppIntents: /^(LiveActivityIntent|IntentResult)$/,
+  AVFAudio: /^AVAudioSession$/,
   DeviceActivity: /^DeviceActivity(Center|Monitor|Name|Schedule)$/,
   FamilyControls: /^(FamilyActivity\w+|AuthorizationCenter)$/,
   ManagedSettings: /^(ManagedSettingsStore|ApplicationToken|ShieldAction)$/,
   ManagedSettingsUI: /^ShieldConfiguration$/,
   React: /^RCT/,
   SwiftUI: /^(Color|View|UIHostingController)$/,
-  UIKit: /^UI(Color|Image|Window|Responder)$/,
+  UIKit: /^UI(Application|Color|Image|Window|Responder)$/,
   WidgetKit: /^(WidgetCenter|TimelineProvider|widgetFamily)$/,
 };
 
@@ -79,6 +85,25 @@ test('only reconcileShields changes the system settings', () => {
     listPaths(file => file.identifiers.has('ManagedSettingsStore')),
   ).toEqual(['ios/Shared/Blocking/ReconcileShields.swift']);
 });
+
+test('only clearing the plan stops all activities', () => {
+  const functions = findTexts(
+    getDeclaration('BlockScheduler'),
+    'function_declaration',
+  );
+  expect(functions.filter(text => text.includes('stopMonitoring()'))).toEqual([
+    expect.stringMatching(/^func clearPlan/),
+  ]);
+});
+
+test.each(['AppDelegate', 'SceneDelegate', 'AlarmKitScheduler'])(
+  '%s gives JavaScript time to finish in the background',
+  name => {
+    expect(findTexts(getDeclaration(name), 'call_expression')).toContain(
+      'SuspensionDelay.begin()',
+    );
+  },
+);
 
 test('nothing is stored in UserDefaults, which iCloud backs up', () => {
   expect(listPaths(file => file.identifiers.has('UserDefaults'))).toEqual([]);
