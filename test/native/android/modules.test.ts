@@ -1,13 +1,22 @@
+import path from 'node:path';
 import {runCodegen} from '../support/codegen';
-import {readProjectFile} from '../support/projectFiles';
-import {APP_PACKAGE, listCaptures, readKotlinFile} from './androidProject';
+import {listProjectFiles, readProjectFile} from '../support/projectFiles';
+import {
+  APP_PACKAGE,
+  listCaptures,
+  MAIN_DIRECTORY,
+  readKotlinFile,
+} from './androidProject';
 
-const MODULES = [
+const KOTLIN_MODULES = [
   ['NativeAlarmClockAndroid', 'alarms', 'AlarmClockModule'],
   ['NativeAppBlocker', 'blocking', 'AppBlockerModule'],
   ['NativeAudioRouteAndroid', 'playback', 'AudioRouteModule'],
   ['NativeLockScreenWidget', 'widget', 'LockScreenWidgetModule'],
 ];
+
+const CPP_MODULE_NAMES = ['NativeTimeZoneCache'];
+const JNI_DIRECTORY = `${MAIN_DIRECTORY}/jni`;
 
 const KOTLIN_TYPES: Record<string, string> = {
   boolean: 'Boolean',
@@ -24,7 +33,7 @@ function convertToKotlinSignature(javaSignature: string): string {
   );
 }
 
-describe.each(MODULES)('%s', (moduleName, directory, className) => {
+describe.each(KOTLIN_MODULES)('%s', (moduleName, directory, className) => {
   const specName = `${moduleName}Spec`;
   const spec = generatedSpecs.get(`${specName}.java`) ?? '';
   const source = readKotlinFile(`${directory}/${className}.kt`);
@@ -53,6 +62,49 @@ describe.each(MODULES)('%s', (moduleName, directory, className) => {
       `${specName}.NAME to ::${className},`,
     );
   });
+});
+
+describe.each(CPP_MODULE_NAMES)('%s', moduleName => {
+  test('is compiled by CMake', () => {
+    const sourcePaths = listCaptures(
+      readProjectFile(`${JNI_DIRECTORY}/CMakeLists.txt`),
+      /PRIVATE (\S+\.cpp)/g,
+    ).map(sourcePath => path.posix.join(JNI_DIRECTORY, sourcePath));
+    expect(sourcePaths).toContain(`cpp/${moduleName}.cpp`);
+  });
+
+  test('is registered in OnLoad.cpp', () => {
+    expect(readProjectFile(`${JNI_DIRECTORY}/OnLoad.cpp`)).toContain(
+      `return std::make_shared<${moduleName}>(jsInvoker);`,
+    );
+  });
+});
+
+test('every spec that is not iOS-only has an implementation', () => {
+  const specNames = listProjectFiles('src/native', /\/Native\w+\.ts$/)
+    .map(specPath => path.posix.basename(specPath, '.ts'))
+    .filter(name => !name.endsWith('IOS'));
+  expect(new Set(specNames)).toEqual(
+    new Set([...KOTLIN_MODULES.map(([name]) => name), ...CPP_MODULE_NAMES]),
+  );
+});
+
+test('OnLoad.cpp has every code line of React Native’s default', () => {
+  const listCodeLines = (filePath: string) =>
+    listCaptures(readProjectFile(filePath), /^ *([#\w&].*)$/gm);
+  expect(listCodeLines(`${JNI_DIRECTORY}/OnLoad.cpp`)).toEqual(
+    expect.arrayContaining(
+      listCodeLines(
+        'node_modules/react-native/ReactAndroid/cmake-utils/default-app-setup/OnLoad.cpp',
+      ),
+    ),
+  );
+});
+
+test('Gradle builds the app’s CMake project', () => {
+  expect(readProjectFile('android/app/build.gradle')).toContain(
+    'path "src/main/jni/CMakeLists.txt"',
+  );
 });
 
 test('Gradle generates the specs in the package that Kotlin imports', () => {
