@@ -128,6 +128,17 @@ describe('with the app closed', () => {
     expect(getRingingId(phone)).toBeUndefined();
   });
 
+  test('Stop ends today’s occurrence although yesterday’s was left ringing', async () => {
+    const phone = await launchPhone();
+    await addAlarm(phone, '09:05', DAILY);
+    await phone.advanceTo('2027-01-11T09:05');
+    await phone.setForeground(false);
+    await phone.advanceTo('2027-01-12T09:06');
+    await phone.device.notificationCenter.respond('stop');
+    await phone.setForeground(true);
+    expect(getRingingId(phone)).toBeUndefined();
+  });
+
   test('a background launch plays no sound', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '09:01');
@@ -198,6 +209,18 @@ describe('clock changes', () => {
     await phone.launch();
     await phone.advanceTo('2027-01-11T09:06Z');
     expect(getRingingId(phone)).toBeUndefined();
+  });
+
+  test('Snooze works on a notification that rings again after travel west', async () => {
+    const phone = await launchPhone();
+    await addAlarm(phone, '09:05', DAILY);
+    await phone.advanceTo('2027-01-11T09:05');
+    await answerAlarm(phone, 'stop');
+    await phone.setForeground(false);
+    setTimeZone('Europe/London');
+    stayClosedUntil(phone, '2027-01-11T09:05Z');
+    await pressButtonWhileClosed(phone, 'snooze');
+    expect(listPendingTimes(phone)[0]).toBe('Mon 09:10');
   });
 
   test('an alarm rings on time if the clock jumps while the app is open', async () => {

@@ -31,6 +31,15 @@ async function openWithAlarm(): Promise<Page> {
 
 const readWidget = (page: Page) => page.getByTestId('widget').textContent();
 
+async function swipeRow(page: Page, distance: number) {
+  const row = await page.getByRole('button', {name: /^07:00/}).boundingBox();
+  const y = row!.y + row!.height - 20;
+  await page.mouse.move(330, y);
+  await page.mouse.down();
+  await page.mouse.move(330 - distance, y, {steps: 12});
+  await page.mouse.up();
+}
+
 test('an alarm rings with a rising level until Stop', async () => {
   const page = await openWithAlarm();
   expect(await readWidget(page)).toBe('Tue 07:00Alarm');
@@ -51,18 +60,24 @@ test('an alarm rings with a rising level until Stop', async () => {
 
 test('a swipe deletes an alarm, and Undo restores it', async () => {
   const page = await openWithAlarm();
-  const row = await page.getByRole('button', {name: /^07:00/}).boundingBox();
-  const y = row!.y + row!.height - 20;
 
-  await page.mouse.move(330, y);
-  await page.mouse.down();
-  await page.mouse.move(60, y, {steps: 12});
-  await page.mouse.up();
+  await swipeRow(page, 270);
   await page.getByText('No alarms yet').waitFor();
   await tapControl(page, 'Undo');
 
   expect(await page.getByRole('switch').isChecked()).toBe(true);
   expect(await page.getByText('Edit alarm').count()).toBe(0);
+});
+
+test('a short swipe keeps the alarm, which still opens with a tap', async () => {
+  const page = await openWithAlarm();
+
+  await swipeRow(page, 40);
+  await page.waitForTimeout(2000);
+  expect(await page.getByText('Edit alarm').count()).toBe(0);
+  await tapControl(page, /^07:00/);
+
+  await page.getByText('Edit alarm').waitFor();
 });
 
 test('the widget opens the Alarms tab from a cold start', async () => {

@@ -58,7 +58,12 @@ function deriveStatuses(
   nowSec: number,
   isInForeground: boolean,
 ): Alarm[] {
-  const responsesById = new Map(responses.map(other => [other.alarmId, other]));
+  // A response lies in the future only if the clock has been set back since.
+  const responsesById = new Map(
+    responses
+      .filter(({atSec}) => atSec <= nowSec)
+      .map(response => [response.alarmId, response]),
+  );
   return alarms.map(alarm => {
     const response = responsesById.get(alarm.id);
     const wasJustOpened =

@@ -114,7 +114,10 @@ export function isDue(alarm: Alarm, nowSec: number): boolean {
   return consumeDueRing(alarm, nowSec) !== null;
 }
 
-/** Ends what was ringing or due at `atSec`. Applying a response twice changes nothing. */
+/**
+ * Ends what was ringing or due at `atSec`. A Stop can be applied any number of
+ * times. A Snooze always counts, even for an alert that the app did not expect.
+ */
 export function applyResponse(
   alarm: Alarm,
   {action, atSec}: AlarmResponse,
@@ -122,19 +125,16 @@ export function applyResponse(
   if (!alarm.enabled || action === 'open') {
     return alarm;
   }
-  const answeredAlarm =
-    isRinging(alarm) && alarm.ringingSinceSec <= atSec
-      ? alarm
-      : consumeDueRing(alarm, atSec)?.alarm;
-  if (!answeredAlarm) {
-    return alarm;
+  const answeredAlarm = consumeDueRing(alarm, atSec)?.alarm ?? alarm;
+  if (action === 'snooze') {
+    const snoozedUntilSec = atSec + alarm.snoozeMin * 60;
+    return {...answeredAlarm, ringingSinceSec: null, snoozedUntilSec};
   }
-  const snoozedUntilSec =
-    action === 'snooze' ? atSec + alarm.snoozeMin * 60 : null;
-  return disableIfFinished(
-    {...answeredAlarm, ringingSinceSec: null, snoozedUntilSec},
-    atSec,
-  );
+  const isRingingLater =
+    isRinging(answeredAlarm) && answeredAlarm.ringingSinceSec > atSec;
+  return isRingingLater
+    ? answeredAlarm
+    : disableIfFinished({...answeredAlarm, ringingSinceSec: null}, atSec);
 }
 
 /** Timestamps recorded under a clock that was ahead would keep the alarm silent. */

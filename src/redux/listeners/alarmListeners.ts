@@ -1,6 +1,5 @@
 import {createTimeline} from '../../domain/alarms/alarmTimeline';
 import type {AlarmResponse} from '../../domain/alarms/alarmTransitions';
-import type {AlarmScheduler} from '../../services/alarmScheduler/AlarmScheduler';
 import type {Services} from '../../services/Services';
 import {
   selectAlarms,
@@ -12,6 +11,7 @@ import {
 import {selectIsInForeground} from '../selectors/app';
 import {selectNotificationAccess} from '../selectors/notifications';
 import {alarmAnswered, alarmReportReceived} from '../slice/alarmsSlice';
+import {timeAdvanced} from '../slice/appSlice';
 import {notificationAnswered} from '../slice/notificationsSlice';
 import {startAlarmAudioListeners} from './alarmAudioListeners';
 import {startAlarmEditingListeners} from './alarmEditingListeners';
@@ -27,7 +27,7 @@ const WIDGET_FAILURE_MESSAGE =
 /** Returns a function that requests another run of the sync. */
 function registerAlarmSync(
   context: ListenerContext,
-  scheduler: AlarmScheduler,
+  {alarmScheduler: scheduler, systemMonitor}: Services,
 ): () => Promise<void> {
   const {dispatch, getState, startListening} = context;
   const unsentResponses: AlarmResponse[] = [];
@@ -43,6 +43,8 @@ function registerAlarmSync(
   }
 
   async function syncAlarms() {
+    // The zone may have changed without a return to the foreground.
+    systemMonitor.refreshTimeZone();
     try {
       for (const response of unsentResponses.splice(0)) {
         await scheduler.sendResponse(response);
@@ -80,22 +82,25 @@ function registerAlarmSync(
 
 export function startAlarmListeners(
   context: ListenerContext,
-  {
-    alarmScheduler,
-    audioEngine,
-    lockScreenWidget,
-  }: Pick<Services, 'alarmScheduler' | 'audioEngine' | 'lockScreenWidget'>,
+  services: Services,
 ): void {
+  const {alarmScheduler, audioEngine, lockScreenWidget} = services;
   const {dispatch, getState, startListening} = context;
 
-  const requestAlarmSync = registerAlarmSync(context, alarmScheduler);
+  const requestAlarmSync = registerAlarmSync(context, services);
   alarmScheduler.subscribe(requestAlarmSync);
   context.registerDeadline(selectNextTransitionMs);
+  // The notification was silent, and a change of clock or zone delays the deadline's timer.
+  services.notificationScheduler.setDeliveryListener(() => {
+    dispatch(timeAdvanced());
+    requestAlarmSync();
+  });
 
   startListening({
     actionCreator: notificationAnswered,
     effect({payload: {request, action}}) {
       if (request.kind === 'alarm' && action !== 'open') {
+        services.systemMonitor.refreshTimeZone();
         dispatch(alarmAnswered(request.alarmId, action));
       }
     },

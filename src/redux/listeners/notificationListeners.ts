@@ -1,6 +1,5 @@
 import type {NotificationScheduler} from '../../services/notificationScheduler/NotificationScheduler';
 import {selectOmittedPhaseEndCount} from '../selectors/notifications';
-import {timeAdvanced} from '../slice/appSlice';
 import {
   notificationAccessRead,
   notificationAnswered,
@@ -65,9 +64,6 @@ export function startNotificationListeners(
       dispatch(toastShown({message: OMISSION_MESSAGE}));
     }
   });
-
-  // The notification was silent, and a change of the clock delays the app's own timer.
-  scheduler.setDeliveryListener(() => dispatch(timeAdvanced()));
 
   scheduler.setResponseListener(async response => {
     dispatch(notificationAnswered(response));

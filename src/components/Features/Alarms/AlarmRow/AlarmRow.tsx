@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import routes from '../../../../constants/routes';
@@ -49,6 +49,8 @@ function AlarmRow({alarm}: AlarmRowProps) {
   const firstWeekday = useAppSelector(selectFirstWeekday);
   const formatClockTime = useFormatClockTime();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
+  // The end of a swipe must not count as a tap.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const {id, label, enabled, fadeInSec, snoozedUntilSec} = alarm;
   const time = formatAlarmTime(alarm, uses24HourClock);
@@ -66,6 +68,8 @@ function AlarmRow({alarm}: AlarmRowProps) {
     snoozeText,
   ];
   const color = enabled ? 'text' : 'textSecondary';
+  const openEditor = () =>
+    navigation.navigate(routes.ALARM_EDITOR, {alarmId: id});
   const removeAlarm = () => dispatch(deleteAlarm(id));
 
   return (
@@ -76,6 +80,8 @@ function AlarmRow({alarm}: AlarmRowProps) {
       renderRightActions={(_progress, translation) => (
         <DeleteBackdrop translation={translation} />
       )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeAlarm}
       containerStyle={styles.swipeable}>
       <Card>
@@ -83,9 +89,7 @@ function AlarmRow({alarm}: AlarmRowProps) {
           label={spokenParts.filter(Boolean).join(', ')}
           accessibilityActions={ROW_ACTIONS}
           onAccessibilityAction={removeAlarm}
-          onPress={() =>
-            navigation.navigate(routes.ALARM_EDITOR, {alarmId: id})
-          }
+          onPress={isSwiping ? undefined : openEditor}
           style={styles.content}>
           <View style={!enabled && styles.dimmed}>
             <AlarmTime {...alarm} variant="timeSmall" color={color} />
