@@ -81,6 +81,15 @@ test('Stop on the system alert turns a one-time alarm off for good', async () =>
   expect(alarmKit.getScheduled()).toEqual([]);
 });
 
+test('a background sync keeps a one-time alarm whose alert is late', async () => {
+  const {phone, alarmKit} = await launchAlarmKitPhone();
+  alarmKit.alertDelayMs = 60_000;
+  await addAlarm(phone, '06:30');
+  stayClosedUntil(phone, '2027-01-12T06:30:30');
+  await phone.launch({isInForeground: false});
+  expect(formatTimes(alarmKit.getScheduled())).toEqual(['Tue 06:31']);
+});
+
 test('yesterday’s Stop does not end today’s ringing', async () => {
   const {phone, alarmKit} = await launchAlarmKitPhone();
   await addAlarm(phone, '06:30', DAILY);

@@ -23,6 +23,8 @@ function getAlertTimeMs(request: AlarmKitRequest): number {
 }
 
 const isAlerting = ({timeMs}: SystemAlarm) => timeMs <= Date.now();
+const isOverdue = (request: AlarmKitRequest) =>
+  getAlertTimeMs(request) <= Date.now();
 const isSameRequest = (first: AlarmKitRequest, second: AlarmKitRequest) =>
   JSON.stringify(first) === JSON.stringify(second);
 
@@ -33,6 +35,8 @@ export class FakeAlarmKit implements Spec {
   promptAnswer: AlarmKitAuthorization = 'authorized';
   /** If set, `applyAlarmPlan` rejects with it. */
   planError: Error | null = null;
+  /** How late the first alert of each new request begins. */
+  alertDelayMs = 0;
   readonly statusChanges = createFakeEmitter();
   readonly onAlarmStatusChange = this.statusChanges.addListener;
 
@@ -79,15 +83,22 @@ export class FakeAlarmKit implements Spec {
     }
     const {requests}: AlarmKitPlan = JSON.parse(planJson);
     const missingAlarms = requests
+      .filter(request => !isOverdue(request))
       .filter(request =>
         this.alarms.every(alarm => !isSameRequest(alarm.request, request)),
       )
-      .map(request => ({request, timeMs: getAlertTimeMs(request)}))
-      .filter(alarm => !isAlerting(alarm));
+      .map(request => ({
+        request,
+        timeMs: getAlertTimeMs(request) + this.alertDelayMs,
+      }));
+    const isPlanned = ({request: heldRequest}: SystemAlarm) =>
+      requests.some(request =>
+        isOverdue(request)
+          ? request.id === heldRequest.id
+          : isSameRequest(request, heldRequest),
+      );
     this.alarms = [...this.alarms, ...missingAlarms].filter(
-      alarm =>
-        isAlerting(alarm) ||
-        requests.some(request => isSameRequest(alarm.request, request)),
+      alarm => isAlerting(alarm) || isPlanned(alarm),
     );
   }
 

@@ -7,6 +7,7 @@ import {
 import {getFadeEndSec} from '../../domain/alarms/alarmTransitions';
 import {
   getFirstOccurrence,
+  getLatestOccurrence,
   getNextOccurrence,
 } from '../../domain/alarms/occurrence';
 import {SECOND_MS} from '../../domain/time/units';
@@ -22,7 +23,10 @@ function getOccurrenceTime(alarm: Alarm, nowMs: number): RequestTime | null {
   if (!isOneTime(alarm)) {
     return {key: 'weekly', fixedAtSec: null};
   }
-  const timeMs = getNextOccurrence(alarm, nowMs)?.timeMs;
+  // An occurrence that is due but has not rung stays in the plan, because AlarmKit can alert late.
+  const timeMs = (
+    getNextOccurrence(alarm, nowMs) ?? getLatestOccurrence(alarm, nowMs)
+  )?.timeMs;
   if (timeMs === undefined) {
     return null;
   }

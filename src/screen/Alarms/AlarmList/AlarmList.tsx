@@ -31,7 +31,7 @@ export default function AlarmList() {
   const openEditor = () => navigation.navigate(routes.ALARM_EDITOR);
 
   return (
-    <ScreenFrame isTab>
+    <ScreenFrame extendsToBottom>
       <TabHeader title="Alarms">
         <PillButton
           title="Add"
