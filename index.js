@@ -16,6 +16,7 @@ import NativeAlarmKitIOS from './src/native/NativeAlarmKitIOS';
 import NativeAppBlocker from './src/native/NativeAppBlocker';
 import NativeAudioRouteAndroid from './src/native/NativeAudioRouteAndroid';
 import NativeLockScreenWidget from './src/native/NativeLockScreenWidget';
+import NativeTimeZoneCache from './src/native/NativeTimeZoneCache';
 import {launchStore} from './src/redux/launchStore';
 import {createAlarmScheduler} from './src/services/alarmScheduler/createAlarmScheduler';
 import {createAppBlocker} from './src/services/appBlocker/createAppBlocker';
@@ -64,7 +65,7 @@ const store = launchStore({
   lockScreenWidget: createLockScreenWidget(NativeLockScreenWidget),
   networkMonitor: createNetworkMonitor(NetInfo),
   soundDownloader: createSoundDownloader(process.env.SOUND_HOST),
-  systemMonitor: createSystemMonitor(AppState, Localize),
+  systemMonitor: createSystemMonitor(AppState, Localize, NativeTimeZoneCache),
 });
 
 const platformComponents = {

@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'lucide-react-native',
   'immer',
+  '@notifee',
   'mpg123-decoder',
   '@wasm-audio-decoders',
   'simple-yenc',
@@ -23,7 +24,10 @@ module.exports = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(tools|test/e2e)/'],
   modulePathIgnorePatterns: ['<rootDir>/tools/'],
   testTimeout: 60_000,
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],

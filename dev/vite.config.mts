@@ -1,7 +1,7 @@
 import {transformAsync} from '@babel/core';
 import {fileURLToPath} from 'node:url';
 import {defineConfig, type Plugin} from 'vite';
-import {createSoundServerPlugin} from './soundServer/createSoundServerPlugin';
+import {createSoundServerPlugin} from './soundServer/createSoundServerPlugin.ts';
 
 const resolvePath = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url));

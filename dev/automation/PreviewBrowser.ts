@@ -87,6 +87,7 @@ export class PreviewBrowser {
         'build',
         ...viteArguments,
         '--emptyOutDir',
+        '--minify=false',
         '--logLevel',
         'error',
       ],

@@ -4,7 +4,7 @@ interface SettingPickerProps<Value> {
   label: string;
   setting: PreviewSetting<Value>;
   /** Values by button title. */
-  options: Record<string, Value>;
+  options: Record<string, NoInfer<Value>>;
   onChange?(): void;
 }
 

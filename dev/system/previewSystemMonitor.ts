@@ -31,6 +31,8 @@ export const previewSystemMonitor: SystemMonitor = {
   subscribe(listener) {
     listeners.push(listener);
   },
+  // A browser follows the zone by itself.
+  refreshTimeZone() {},
   getLocaleSettings: () => ({
     uses24HourClock: uses24HourClock.getValue(),
     firstWeekday: 1,

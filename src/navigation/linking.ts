@@ -12,7 +12,7 @@ const TABS_BY_PATH = new Map<string, keyof TabParamList>([
 
 /** A link only selects a tab. Any unknown path selects Play. */
 function getLinkedTab(path: string): keyof TabParamList {
-  return TABS_BY_PATH.get(path.replace(/\/$/, '')) ?? routes.PLAY;
+  return TABS_BY_PATH.get(path.replace(/^\/|\/$/g, '')) ?? routes.PLAY;
 }
 
 /** `initialUrl` is the link that opened the iOS scene, which `Linking` does not report. */

@@ -69,8 +69,8 @@ export const gradients = {
     [1, 1],
   ]),
   tileScrim: createScrim([
-    [0.35, 0],
-    [0.66, 0.66],
+    [0, 0],
+    [0.45, 0.66],
     [1, 0.9],
   ]),
 } satisfies Record<string, GradientStops>;

@@ -9,6 +9,7 @@ async function startTimerAtNine() {
   await app.press('15 min', 'radio');
   await app.dragSlider('Fade out', 300);
   await app.press('Start');
+  await app.setForeground(false);
   return app;
 }
 

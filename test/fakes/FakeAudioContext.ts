@@ -86,6 +86,11 @@ export class FakeAudioContext implements GraphContext {
     return (Date.now() - this.originMs) / 1000;
   }
 
+  /** Call it with a change of the wall clock, which does not move the audio clock. */
+  ignoreClockChange(offsetMs: number) {
+    this.originMs += offsetMs;
+  }
+
   createGain = () => new FakeNode(this.connectedNodes);
   createBufferSource = this.createGain;
   createConstantSource = this.createGain;

@@ -14,6 +14,9 @@ export class FakeSystemMonitor implements SystemMonitor {
     this.listeners.push(listener);
   }
 
+  // Node follows the zone by itself.
+  refreshTimeZone() {}
+
   getLocaleSettings() {
     return this.locale;
   }

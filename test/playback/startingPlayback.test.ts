@@ -4,6 +4,7 @@ import {selectIsPlaying} from '../../src/redux/selectors/playback';
 import {downloadsRemoved} from '../../src/redux/slice/downloadsSlice';
 import {
   playbackPaused,
+  soundTouched,
   volumeChanged,
 } from '../../src/redux/slice/playbackSlice';
 import {playItem, resumePlayback} from '../../src/redux/thunks/playback';
@@ -46,6 +47,18 @@ describe('a bundled sound', () => {
 
     expect(await phone.getSettledGains()).toEqual({rain: 1});
     expect(phone.device.audio.decodedSoundIds).toHaveLength(decodeCount);
+  });
+
+  test('is decoded from the start of a touch, so that the tap decodes nothing', async () => {
+    const phone = await launchPhone(createDevice());
+    await playSound(phone, 'rain');
+    await phone.dispatch(soundTouched('pink-noise'));
+    phone.device.audio.decodedSoundIds.length = 0;
+
+    await playSound(phone, 'pink-noise');
+
+    expect(await phone.getSettledGains()).toEqual({'pink-noise': 1});
+    expect(phone.device.audio.decodedSoundIds).toEqual([]);
   });
 
   test('resumes from the position at which it was paused', async () => {

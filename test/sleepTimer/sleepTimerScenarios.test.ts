@@ -57,11 +57,13 @@ test('the sound does not swell while it stops', async () => {
   expect(audio.getOutputGains()).toEqual({rain: 0});
 });
 
-test('a headset that connects after the end starts nothing', async () => {
+test('a headset that connects after the end and sends Play starts nothing', async () => {
   const {phone, audio} = await startNightTimer();
   await phone.advanceTo('2027-01-12T02:00:00');
 
-  await phone.perform(() => audio.emit({type: 'outputChanged'}));
+  await phone.perform(() =>
+    audio.emit({type: 'remoteCommand', command: 'play'}),
+  );
 
   expect(audio).toMatchObject({context: null, mediaControls: null});
 });

@@ -2,10 +2,21 @@ type AnyFunction = (...parameters: unknown[]) => unknown;
 
 /** One run of the app. Once killed, it neither reaches the device nor hears from it. */
 export class AppProcess {
-  private isAlive = true;
+  private remainingCallCount = Infinity;
+
+  /** Calls of the methods named in `rejectingMethods` reject. */
+  constructor(private readonly rejectingMethods: Set<string | symbol>) {}
+
+  private get isAlive(): boolean {
+    return this.remainingCallCount >= 0;
+  }
 
   kill() {
-    this.isAlive = false;
+    this.remainingCallCount = -1;
+  }
+
+  killAfterCalls(callCount: number) {
+    this.remainingCallCount = callCount;
   }
 
   connect<Fake extends object>(fake: Fake): Fake {
@@ -15,6 +26,11 @@ export class AppProcess {
         if (typeof member !== 'function') {
           return member;
         }
+        if (this.rejectingMethods.has(key)) {
+          return () =>
+            Promise.reject(new Error(`${String(key)} is in rejectingMethods`));
+        }
+        this.remainingCallCount--;
         return (...parameters: unknown[]) =>
           this.isAlive
             ? member.apply(

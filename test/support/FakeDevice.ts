@@ -26,6 +26,8 @@ export class FakeDevice {
   readonly alarmSystem = new FakeAlarmSystem();
   readonly lockScreenWidget = new FakeLockScreenWidget();
   readonly nativeBlocker: FakeNativeBlocker;
+  /** Names of asynchronous methods, on any of the fakes, that reject. */
+  readonly rejectingMethods = new Set<string | symbol>();
 
   constructor(readonly platform: 'ios' | 'android' = 'ios') {
     this.nativeBlocker = new FakeNativeBlocker(platform);

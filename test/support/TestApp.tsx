@@ -4,7 +4,7 @@ import {fakePlatformComponents} from '../fakes/fakePlatformComponents';
 import type {FakeDevice} from './FakeDevice';
 import {TestPhone} from './TestPhone';
 
-const METRICS = {
+export const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
@@ -25,7 +25,7 @@ export class TestApp extends TestPhone {
       <App
         store={this.store}
         platformComponents={fakePlatformComponents}
-        initialMetrics={METRICS}
+        initialMetrics={SAFE_AREA_METRICS}
         initialUrl={initialUrl}
       />,
     ));

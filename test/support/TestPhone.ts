@@ -27,15 +27,11 @@ export class TestPhone {
     return this.running.store;
   }
 
-  get isRunning(): boolean {
-    return this.running !== null;
-  }
-
   /** Kills the app first if it is running. */
   async launch({isInForeground = true} = {}): Promise<void> {
     this.kill();
     this.device.system.setForeground(isInForeground);
-    const process = new AppProcess();
+    const process = new AppProcess(this.device.rejectingMethods);
     this.running = {
       process,
       store: launchStore(this.device.createServices(process)),
@@ -51,6 +47,11 @@ export class TestPhone {
     const nowMs = Date.now();
     jest.clearAllTimers();
     jest.setSystemTime(nowMs);
+  }
+
+  /** Cuts the app off from the device in the middle of whatever it does next. */
+  killAfterDeviceCalls(callCount: number): void {
+    this.running?.process.killAfterCalls(callCount);
   }
 
   /** Runs `change`, then waits for everything that follows from it without time passing. */

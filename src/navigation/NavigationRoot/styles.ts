@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-/** Above the tab bar and the mini player. */
-export const TOAST_CLEARANCE = 148;
+/** Above the tab bar or a screen's main button, and over the mini player. */
+export const TOAST_CLEARANCE = 76;
 
 export default StyleSheet.create({
   stack: {flex: 1},

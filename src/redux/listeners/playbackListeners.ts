@@ -6,6 +6,7 @@ import type {
   AudioEngine,
   AudioEngineEvent,
 } from '../../services/audioEngine/AudioEngine';
+import type {RemoteCommand} from '../../services/audioEngine/AudioOutput';
 import {selectNowMs} from '../selectors/app';
 import {
   selectAvailableSources,
@@ -62,6 +63,20 @@ function reportDecodeFailure(soundId: string): AppThunk {
   };
 }
 
+function handleRemoteCommand(command: RemoteCommand): AppThunk {
+  return (dispatch, getState) => {
+    // Many headsets and cars send Play when they connect, even with no controls shown.
+    if (getState().playback.status === 'stopped') {
+      return;
+    }
+    if (command === 'play') {
+      dispatch(resumePlayback());
+    } else {
+      dispatch(command === 'pause' ? playbackPaused() : playbackStopped());
+    }
+  };
+}
+
 function handleEngineEvent(event: AudioEngineEvent): AppThunk {
   return dispatch => {
     switch (event.type) {
@@ -77,13 +92,7 @@ function handleEngineEvent(event: AudioEngineEvent): AppThunk {
         dispatch(headphonesDisconnected());
         break;
       case 'remoteCommand':
-        if (event.command === 'play') {
-          dispatch(resumePlayback());
-        } else {
-          dispatch(
-            event.command === 'pause' ? playbackPaused() : playbackStopped(),
-          );
-        }
+        dispatch(handleRemoteCommand(event.command));
         break;
       case 'scheduleEnded':
         dispatch(endExpiredSchedules(event.endMs));

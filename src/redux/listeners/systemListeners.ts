@@ -15,6 +15,7 @@ export function startSystemListeners(
   systemMonitor: SystemMonitor,
 ): void {
   function readClockAndLocale() {
+    systemMonitor.refreshTimeZone();
     dispatch(localeRead(systemMonitor.getLocaleSettings()));
     dispatch(timeAdvanced());
   }

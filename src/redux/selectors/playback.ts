@@ -10,7 +10,6 @@ import {
   isSameItem,
   type PlaybackItem,
 } from '../../domain/playback/playbackItem';
-import {createBundledSource} from '../../domain/playback/soundSource';
 import {isInsideWindows} from '../../domain/time/timeWindow';
 import type {PlaybackPlan} from '../../services/audioEngine/AudioEngine';
 import type {RootState} from '../store';
@@ -81,7 +80,7 @@ export function selectIsCurrentItem(
   );
 }
 
-const FIRST_LAUNCH_SOURCES = BUNDLED_SOUNDS.map(createBundledSource);
+const FIRST_LAUNCH_SOUND_IDS = BUNDLED_SOUNDS.map(({id}) => id);
 
 export const selectPlaybackPlan = createSelector(
   [
@@ -98,24 +97,29 @@ export const selectPlaybackPlan = createSelector(
     sleepTimer,
     nowPlaying,
   ): PlaybackPlan => {
-    const {selection, volumeDrag, undecodableSoundIds} = playback;
+    const {selection, touchedSoundId, volumeDrag, undecodableSoundIds} =
+      playback;
     const getGain = (soundId: string | null, storedVolume: number) =>
       (volumeDrag?.soundId === soundId ? volumeDrag.volume : storedVolume) /
       MAX_VOLUME;
-    const isDecodable = ({soundId}: {soundId: string}) =>
-      !undecodableSoundIds.includes(soundId);
+    const findSource = (soundId: string | null) =>
+      soundId === null || undecodableSoundIds.includes(soundId)
+        ? undefined
+        : sources.get(soundId);
+    const likelySoundIds = [
+      touchedSoundId,
+      ...(selection ? [] : FIRST_LAUNCH_SOUND_IDS),
+    ];
 
     return {
       status: playback.status,
-      layers: (selection?.layers ?? [])
-        .filter(isDecodable)
-        .flatMap(({soundId, volume}) => {
-          const source = sources.get(soundId);
-          return source ? [{source, gain: getGain(soundId, volume)}] : [];
-        }),
-      preloadedSources: selection
-        ? []
-        : FIRST_LAUNCH_SOURCES.filter(isDecodable),
+      layers: (selection?.layers ?? []).flatMap(({soundId, volume}) => {
+        const source = findSource(soundId);
+        return source ? {source, gain: getGain(soundId, volume)} : [];
+      }),
+      preloadedSources: likelySoundIds.flatMap(
+        soundId => findSource(soundId) ?? [],
+      ),
       masterGain: getGain(null, playback.masterVolume),
       sleepTimer,
       audibleWindows: playback.focusWindows,

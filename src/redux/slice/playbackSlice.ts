@@ -37,6 +37,8 @@ interface PlaybackState extends v.InferOutput<typeof storedPlaybackSchema> {
   status: PlaybackStatus;
   /** Starts when one of its sounds has been downloaded. */
   pendingSelection: PlaybackSelection | null;
+  /** Decoded from the start of a touch, since the tap usually follows. */
+  touchedSoundId: string | null;
   /** The slider under the finger. Not stored, so that a drag writes once. */
   volumeDrag: VolumeChange | null;
   /** Set while the Pomodoro session controls playback. */
@@ -50,6 +52,7 @@ const initialState: PlaybackState = {
   masterVolume: 80,
   status: 'stopped',
   pendingSelection: null,
+  touchedSoundId: null,
   volumeDrag: null,
   focusWindows: null,
   undecodableSoundIds: [],
@@ -63,6 +66,7 @@ function startPlayback(
   state.selection = selection;
   state.status = 'playing';
   state.pendingSelection = null;
+  state.touchedSoundId = null;
   state.volumeDrag = null;
   state.focusWindows = focusWindows;
   state.undecodableSoundIds = [];
@@ -83,6 +87,9 @@ const playbackSlice = createSlice({
   name: 'playback',
   initialState,
   reducers: {
+    soundTouched(state, {payload: soundId}: PayloadAction<string>) {
+      state.touchedSoundId = soundId;
+    },
     playbackStarted(state, {payload}: PayloadAction<PlaybackSelection>) {
       startPlayback(state, payload, null);
     },
@@ -168,6 +175,7 @@ const playbackSlice = createSlice({
     builder
       .addCase(sleepTimerExpired, stopPlayback)
       .addCase(appBackgrounded, state => {
+        state.touchedSoundId = null;
         // Neither platform lets a silent app start audio from the background.
         if (state.status !== 'playing') {
           state.pendingSelection = null;
@@ -195,6 +203,7 @@ const playbackSlice = createSlice({
 });
 
 export const {
+  soundTouched,
   playbackStarted,
   playbackDeferred,
   deferredPlaybackAbandoned,

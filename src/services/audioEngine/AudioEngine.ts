@@ -39,7 +39,7 @@ export interface Cue {
 }
 
 export type AudioEngineEvent =
-  | Exclude<OutputEvent, {type: 'outputChanged'}>
+  | OutputEvent
   | {type: 'decodeFailed'; soundId: string}
   | {type: 'outputFailed'}
   /** The audio clock reached the sleep timer's or the last window's end. */

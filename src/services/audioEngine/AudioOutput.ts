@@ -9,13 +9,13 @@ export interface MediaControls {
   isPlaying: boolean;
 }
 
+export type RemoteCommand = 'play' | 'pause' | 'stop';
+
 export type OutputEvent =
   | {type: 'interruptionBegan'}
   | {type: 'interruptionEnded'; mayResume: boolean}
   | {type: 'headphonesDisconnected'}
-  /** The stream may have ended with the change. */
-  | {type: 'outputChanged'}
-  | {type: 'remoteCommand'; command: 'play' | 'pause' | 'stop'};
+  | {type: 'remoteCommand'; command: RemoteCommand};
 
 /** The platform's half of the audio engine. */
 export interface AudioOutput {

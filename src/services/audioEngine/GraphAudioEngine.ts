@@ -118,12 +118,7 @@ export class GraphAudioEngine implements AudioEngine {
     } else if (event.type === 'headphonesDisconnected') {
       this.silenceLayers('paused');
     }
-    if (event.type === 'outputChanged') {
-      this.isStreamStale = true;
-      this.requestReconcile();
-    } else {
-      this.emit(event);
-    }
+    this.emit(event);
   }
 
   // Skips the release ramp, which would reach the speaker or never finish.
@@ -180,14 +175,16 @@ export class GraphAudioEngine implements AudioEngine {
     if (this.cues.has('alarm')) {
       return 'exclusive';
     }
-    // The end of an interruption is reported only to an active session.
-    if (status === 'playing' || status === 'interrupted') {
+    if (status === 'playing') {
       return mixesWithOthers ? 'mixing' : 'exclusive';
     }
     if (this.cues.size > 0) {
       return 'mixing';
     }
-    return this.graph ? this.sessionMode : 'inactive';
+    // Android reports the end of an interruption only while the focus is held.
+    return this.graph || status === 'interrupted'
+      ? this.sessionMode
+      : 'inactive';
   }
 
   private async reconcileSession(): Promise<void> {

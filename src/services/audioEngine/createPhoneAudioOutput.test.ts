@@ -35,8 +35,6 @@ function createOutput(platform: 'ios' | 'android') {
     setObserving: jest.fn(),
     onBecomingNoisy: (handler: () => void) =>
       addHandler('becomingNoisy', handler),
-    onOutputDevicesChange: (handler: () => void) =>
-      addHandler('outputDevicesChange', handler),
   };
   const output = createPhoneAudioOutput({
     audioApi,
@@ -84,7 +82,7 @@ test('iOS does not reuse a context whose stream has stopped', async () => {
   expect(AudioContext).toHaveBeenCalledTimes(2);
 });
 
-test('a mixing session on iOS still observes calls', async () => {
+test('a mixing session on iOS observes calls', async () => {
   const {output, AudioManager} = createOutput('ios');
 
   await output.setSessionMode('mixing');
@@ -115,6 +113,16 @@ test.each([
     expect(audioRoute.setObserving).toHaveBeenCalledWith(isObserving);
   },
 );
+
+test('the end of a session on iOS does not resume other apps', async () => {
+  const {output, AudioManager} = createOutput('ios');
+
+  await output.setSessionMode('exclusive');
+
+  expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith(
+    expect.objectContaining({iosNotifyOthersOnDeactivation: false}),
+  );
+});
 
 test('the lock-screen artwork is a plain path', async () => {
   const {output, PlaybackNotificationManager} = createOutput('ios');
@@ -153,7 +161,6 @@ test.each([
     {type: 'headphonesDisconnected'},
   ],
   ['becomingNoisy', {}, {type: 'headphonesDisconnected'}],
-  ['outputDevicesChange', {}, {type: 'outputChanged'}],
   ['playbackNotificationPause', {}, {type: 'remoteCommand', command: 'pause'}],
   [
     'playbackNotificationDismissed',

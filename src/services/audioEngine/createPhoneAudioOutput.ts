@@ -84,12 +84,13 @@ export function createPhoneAudioOutput({
         iosCategory: 'playback',
         iosMode: 'default',
         iosOptions: mode === 'mixing' ? ['mixWithOthers'] : [],
+        // Otherwise the sleep timer's end would resume the podcast that we interrupted.
+        iosNotifyOthersOnDeactivation: false,
       });
     }
     // On Android this requests or abandons the audio focus, which pauses other apps.
-    AudioManager.observeAudioInterruptions(
-      isAndroid ? mode === 'exclusive' : isActive,
-    );
+    // iOS always observes, so that an interrupted alarm learns when it may ring again.
+    AudioManager.observeAudioInterruptions(!isAndroid || mode === 'exclusive');
     audioRoute?.setObserving(isActive);
     await AudioManager.setAudioSessionActivity(isActive);
   }
@@ -118,11 +119,10 @@ export function createPhoneAudioOutput({
       if (isAndroid) {
         await notification.enableControl('stop', true);
       } else {
-        await Promise.all(
-          UNUSED_CONTROLS.map(control =>
-            notification.enableControl(control, false),
-          ),
-        );
+        // In turn, because the library runs these calls on a concurrent queue.
+        for (const control of UNUSED_CONTROLS) {
+          await notification.enableControl(control, false);
+        }
       }
       areControlsShown = true;
     }
@@ -146,7 +146,7 @@ export function createPhoneAudioOutput({
     audioRoute?.onBecomingNoisy(() =>
       listener({type: 'headphonesDisconnected'}),
     );
-    audioRoute?.onOutputDevicesChange(() => listener({type: 'outputChanged'}));
+
     notification.addEventListener('playbackNotificationPlay', () =>
       listener({type: 'remoteCommand', command: 'play'}),
     );

@@ -21,7 +21,11 @@ export default StyleSheet.create({
     marginTop: -spacing.tiny,
     paddingHorizontal: spacing.gap,
   },
-  title: {flex: 1, marginLeft: sizes.touchTarget},
+  title: {
+    flex: 1,
+    marginLeft: sizes.touchTarget,
+    paddingVertical: spacing.small,
+  },
   form: {
     gap: spacing.gap,
     paddingHorizontal: spacing.margin,

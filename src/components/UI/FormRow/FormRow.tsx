@@ -31,7 +31,7 @@ export default function FormRow({
     <>
       <Typography
         color={isDestructive ? 'destructive' : 'text'}
-        style={children ? styles.titleBesideControl : styles.title}>
+        style={value === undefined ? styles.title : styles.titleBesideValue}>
         {title}
       </Typography>
       {value !== undefined && (

@@ -14,7 +14,7 @@ export default StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-end',
   },
-  title: {flexGrow: 1, maxWidth: '70%'},
-  titleBesideControl: {flexGrow: 1, flexBasis: 80},
+  titleBesideValue: {flexGrow: 1, maxWidth: '70%'},
+  title: {flexGrow: 1, flexBasis: 80},
   value: {flexShrink: 1, flexGrow: 1, textAlign: 'right'},
 });

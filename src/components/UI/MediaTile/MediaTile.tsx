@@ -27,8 +27,10 @@ export default function MediaTile({
           source={getArtwork(artworkId).tile}
           style={[styles.image, isDimmed && styles.dimmed]}
         />
-        <GradientFill stops={gradients.tileScrim} />
         <View style={styles.texts}>
+          <View style={styles.scrim}>
+            <GradientFill stops={gradients.tileScrim} />
+          </View>
           <Typography variant="bodyStrong" numberOfLines={2}>
             {title}
           </Typography>

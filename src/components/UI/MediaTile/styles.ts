@@ -16,6 +16,8 @@ export default StyleSheet.create({
     paddingRight: spacing.small,
     paddingBottom: spacing.gap,
   },
+  // Sized from the texts, so that it still covers them when they wrap.
+  scrim: {position: 'absolute', top: -44, left: 0, right: 0, bottom: 0},
   highlight: {
     position: 'absolute',
     inset: 0,

@@ -8,14 +8,14 @@ import styles from './styles';
 interface ScreenFrameProps {
   /** Replaces the screen gradient, and extends under the system bars. */
   background?: ReactNode;
-  /** The tab bar already keeps clear of the home bar. */
-  isTab?: boolean;
+  /** For a tab, or for content that keeps clear of the home bar itself. */
+  extendsToBottom?: boolean;
   children: ReactNode;
 }
 
 export default function ScreenFrame({
   background,
-  isTab,
+  extendsToBottom,
   children,
 }: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
@@ -26,7 +26,7 @@ export default function ScreenFrame({
         style={[
           styles.content,
           {paddingTop: insets.top + spacing.small},
-          !isTab && {paddingBottom: insets.bottom},
+          !extendsToBottom && {paddingBottom: insets.bottom},
         ]}>
         {children}
       </View>

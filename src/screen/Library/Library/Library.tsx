@@ -60,7 +60,7 @@ export default function Library() {
   );
 
   return (
-    <ScreenFrame isTab>
+    <ScreenFrame extendsToBottom>
       <TabHeader title="Library">
         <PillButton
           title={areAllExpanded ? 'Collapse all' : 'Expand all'}

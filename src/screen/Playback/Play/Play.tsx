@@ -33,8 +33,10 @@ export default function Play() {
   );
 
   return (
-    <ScreenFrame isTab background={background}>
+    <ScreenFrame extendsToBottom background={background}>
+      {/* The setting also applies to the sheets inside, whose first tap it would otherwise take. */}
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         <View style={styles.header}>

@@ -24,7 +24,7 @@ export default function Focus() {
 
   return (
     <ScreenFrame
-      isTab
+      extendsToBottom
       background={
         <>
           <SceneImage artworkId="focus" />

@@ -8,6 +8,7 @@ import {
   selectIsCurrentItem,
   selectIsPlaying,
 } from '../../../../redux/selectors/playback';
+import {soundTouched} from '../../../../redux/slice/playbackSlice';
 import {playItem} from '../../../../redux/thunks/playback';
 import {sizes, type ColorRole} from '../../../../theme';
 import Icon from '../../../UI/Icon';
@@ -92,6 +93,7 @@ export default function ItemView({
       accessory={accessoryButton}
       accessibilityActions={OPTIONS_ACTIONS}
       onAccessibilityAction={onOpenOptions}
+      onPressIn={() => item.type === 'sound' && dispatch(soundTouched(item.id))}
       onLongPress={onOpenOptions}
       onPress={() => dispatch(playItem(item))}
     />

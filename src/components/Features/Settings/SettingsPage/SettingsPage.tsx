@@ -15,7 +15,7 @@ export default function SettingsPage({title, children}: SettingsPageProps) {
   // The content scrolls under the home bar, and its end stays clear of it.
   const paddingBottom = useSafeAreaInsets().bottom + spacing.margin;
   return (
-    <ScreenFrame isTab>
+    <ScreenFrame extendsToBottom>
       <StackHeader title={title} />
       <ScrollView contentContainerStyle={[styles.content, {paddingBottom}]}>
         {children}
