@@ -39,6 +39,7 @@ body * {
 /* The body is the phone. Its transform confines modal windows, which are fixed children of it. */
 @media (min-width: 800px) {
   html {
+    overflow: hidden;
     display: flex;
     align-items: center;
     justify-content: center;

@@ -9,7 +9,8 @@ export interface Spec extends TurboModule {
   requestAuthorization(): Promise<string>;
   /**
    * Takes an `AlarmKitPlan`: schedules new, changed and missing requests, then
-   * cancels all others. Leaves an alerting request untouched. Idempotent.
+   * cancels all others. Leaves an alerting request untouched. An overdue request
+   * is not scheduled, but keeps the earlier request with its id. Idempotent.
    * Without authorization, an empty plan resolves and any other rejects.
    */
   applyAlarmPlan(planJson: string): Promise<void>;

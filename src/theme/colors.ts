@@ -14,7 +14,7 @@ export const colors = {
   controlOnArtwork: 'rgba(10, 20, 36, 0.62)',
   badge: 'rgba(10, 20, 36, 0.78)',
   accentSurface: 'rgba(143, 227, 220, 0.16)',
-  destructiveSurface: 'rgba(255, 176, 166, 0.14)',
+  destructiveSurface: 'rgba(110, 36, 46, 0.5)',
   raisedSurface: '#1C3550',
   switchOn: '#3FBDB4',
   track: 'rgba(255, 255, 255, 0.24)',

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../src/domain/time/units';
 import {selectIsPlaying} from '../../src/redux/selectors/playback';
 import {selectSessionStatus} from '../../src/redux/selectors/pomodoro';
+import {alarmSwitchedOff} from '../../src/redux/slice/alarmsSlice';
 import {volumeChanged} from '../../src/redux/slice/playbackSlice';
 import {sleepTimerStarted} from '../../src/redux/slice/sleepTimerSlice';
 import {lockIn} from '../../src/redux/thunks/blocking';
@@ -28,6 +29,29 @@ test('an alarm during a sleep fade rings alone, at full volume', async () => {
   await phone.advanceTo(AFTER_FADE_IN);
 
   expect(phone.device.audio.getOutputGains()).toEqual({'morning-bells': 1});
+});
+
+test('playback with the screen locked stops for an alarm that rings as a notification', async () => {
+  const phone = await launchWithAlarm();
+  await playSound(phone, 'rain');
+  await phone.setForeground(false);
+  await phone.advanceTo('2027-01-11T09:09:59');
+  expect(phone.device.audio.getOutputGains()).toEqual({rain: 0.8});
+
+  await phone.advanceTo('2027-01-11T09:10:01');
+
+  expect(phone.device.audio.getOutputGains()).toEqual({});
+});
+
+test('playback continues through the time of an alarm that was switched off', async () => {
+  const phone = await launchWithAlarm();
+  await playSound(phone, 'rain');
+  await phone.dispatch(alarmSwitchedOff('09:10'));
+  await phone.setForeground(false);
+
+  await phone.advanceTo(AFTER_FADE_IN);
+
+  expect(phone.device.audio.getOutputGains()).toEqual({rain: 0.8});
 });
 
 test('playback stays paused after an alarm, although the system allows resuming', async () => {

@@ -24,6 +24,7 @@ import {
   playableLayersExhausted,
   playbackFailed,
   playbackPaused,
+  playbackPreempted,
   playbackStarted,
   playbackStopped,
   soundDecodeFailed,
@@ -47,6 +48,15 @@ function endExpiredSchedules(timeMs: number): AppThunk {
     if (focusWindows && getNextBoundaryMs(focusWindows, timeMs) === null) {
       dispatch(focusSoundEnded());
     }
+  };
+}
+
+function handleScheduleEnd(endMs: number): AppThunk {
+  return (dispatch, getState) => {
+    if (endMs === selectPlaybackPlan(getState()).alarmTimeMs) {
+      dispatch(playbackPreempted());
+    }
+    dispatch(endExpiredSchedules(endMs));
   };
 }
 
@@ -95,7 +105,7 @@ function handleEngineEvent(event: AudioEngineEvent): AppThunk {
         dispatch(handleRemoteCommand(event.command));
         break;
       case 'scheduleEnded':
-        dispatch(endExpiredSchedules(event.endMs));
+        dispatch(handleScheduleEnd(event.endMs));
         break;
       case 'decodeFailed':
         dispatch(reportDecodeFailure(event.soundId));

@@ -10,6 +10,7 @@ import {
   MAX_ALARM_REQUEST_COUNT,
 } from '../../domain/alarms/alarmNotifications';
 import {getNextTransitionMs} from '../../domain/alarms/alarmTransitions';
+import {getUpcomingAlarm} from '../../domain/alarms/occurrence';
 import {SOUNDS} from '../../domain/library/catalog';
 import type {RootState} from '../store';
 import {selectNowMs, selectUses24HourClock} from './app';
@@ -54,6 +55,15 @@ export const selectIsAlarmRinging = (state: RootState) =>
 export const selectNextTransitionMs = createSelector(
   [selectEnabledAlarms, selectNowMs],
   getNextTransitionMs,
+);
+
+/** The next alarm, if it rings as a notification: playback in the background would drown it out. */
+export const selectNotifiedAlarmTimeMs = createSelector(
+  [selectEnabledAlarms, selectAlarmAccess, selectNowMs],
+  (alarms, access, nowMs) =>
+    access?.path === 'notification'
+      ? (getUpcomingAlarm(alarms, nowMs)?.timeMs ?? null)
+      : null,
 );
 
 /** The label, or the time of an alarm without one. Includes alarms that are off. */

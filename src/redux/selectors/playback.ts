@@ -13,6 +13,7 @@ import {
 import {isInsideWindows} from '../../domain/time/timeWindow';
 import type {PlaybackPlan} from '../../services/audioEngine/AudioEngine';
 import type {RootState} from '../store';
+import {selectNotifiedAlarmTimeMs} from './alarms';
 import {selectNowMs} from './app';
 import {selectAvailableSources} from './downloads';
 import {selectMix} from './mixes';
@@ -88,6 +89,7 @@ export const selectPlaybackPlan = createSelector(
     (state: RootState) => state.settings.mixesWithOthers,
     selectAvailableSources,
     selectSleepTimer,
+    selectNotifiedAlarmTimeMs,
     selectNowPlaying,
   ],
   (
@@ -95,6 +97,7 @@ export const selectPlaybackPlan = createSelector(
     mixesWithOthers,
     sources,
     sleepTimer,
+    alarmTimeMs,
     nowPlaying,
   ): PlaybackPlan => {
     const {selection, touchedSoundId, volumeDrag, undecodableSoundIds} =
@@ -123,6 +126,7 @@ export const selectPlaybackPlan = createSelector(
       masterGain: getGain(null, playback.masterVolume),
       sleepTimer,
       audibleWindows: playback.focusWindows,
+      alarmTimeMs,
       mixesWithOthers,
       nowPlaying,
     };

@@ -21,6 +21,8 @@ export interface PlaybackPlan {
   sleepTimer: SleepTimer | null;
   /** If set, playback is audible only inside these and ends with the last. */
   audibleWindows: TimeWindow[] | null;
+  /** When an alarm will ring that cannot interrupt playback by itself. */
+  alarmTimeMs: number | null;
   mixesWithOthers: boolean;
   nowPlaying: {title: string; artworkId: string} | null;
 }
@@ -42,7 +44,7 @@ export type AudioEngineEvent =
   | OutputEvent
   | {type: 'decodeFailed'; soundId: string}
   | {type: 'outputFailed'}
-  /** The audio clock reached the sleep timer's or the last window's end. */
+  /** The audio clock reached the alarm, or the end of the sleep timer or the last window. */
   | {type: 'scheduleEnded'; endMs: number};
 
 export interface AudioEngine {

@@ -25,6 +25,7 @@ const EMPTY_PLAN: PlaybackPlan = {
   masterGain: 1,
   sleepTimer: null,
   audibleWindows: null,
+  alarmTimeMs: null,
   mixesWithOthers: false,
   nowPlaying: null,
 };

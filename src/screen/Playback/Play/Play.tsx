@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import NextAlarmChip from '../../../components/Features/Alarms/NextAlarmChip';
 import BlockAppsCard from '../../../components/Features/Blocking/BlockAppsCard';
 import NowPlaying from '../../../components/Features/Playback/NowPlaying';
@@ -12,7 +13,7 @@ import SceneImage from '../../../components/UI/SceneImage';
 import routes from '../../../constants/routes';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectNowPlaying} from '../../../redux/selectors/playback';
-import {gradients} from '../../../theme';
+import {gradients, spacing} from '../../../theme';
 import styles from './styles';
 
 const FIRST_LAUNCH_ARTWORK_ID = 'ocean-waves';
@@ -20,6 +21,8 @@ const FIRST_LAUNCH_ARTWORK_ID = 'ocean-waves';
 export default function Play() {
   const navigation = useNavigation();
   const nowPlaying = useAppSelector(selectNowPlaying);
+  // The scroll view reaches under the status bar, or it would clip the scrim on a short screen.
+  const topInset = useSafeAreaInsets().top + spacing.small;
 
   const background = (
     <>
@@ -38,7 +41,8 @@ export default function Play() {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}>
+        style={{marginTop: -topInset}}
+        contentContainerStyle={[styles.content, {paddingTop: topInset}]}>
         <View style={styles.header}>
           <IconButton
             label="Settings"

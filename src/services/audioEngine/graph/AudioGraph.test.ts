@@ -85,6 +85,7 @@ async function renderGraph({
     masterGain: 1,
     sleepTimer: null,
     audibleWindows: null,
+    alarmTimeMs: null,
     mixesWithOthers: false,
     nowPlaying: null,
     ...plan,

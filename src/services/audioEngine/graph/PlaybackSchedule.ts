@@ -7,12 +7,16 @@ import {GainStage} from './GainStage';
 
 const MAX_CLOCK_DRIFT_MS = 250;
 
-type Timing = Pick<PlaybackPlan, 'sleepTimer' | 'audibleWindows'>;
+type Timing = Pick<
+  PlaybackPlan,
+  'sleepTimer' | 'audibleWindows' | 'alarmTimeMs'
+>;
 
-function getEndMs({sleepTimer, audibleWindows}: Timing): number {
+function getEndMs({sleepTimer, audibleWindows, alarmTimeMs}: Timing): number {
   return Math.min(
     sleepTimer ? getTimerEndMs(sleepTimer) : Infinity,
     audibleWindows?.at(-1)?.endMs ?? Infinity,
+    alarmTimeMs ?? Infinity,
   );
 }
 
@@ -40,6 +44,7 @@ export class PlaybackSchedule {
     if (
       this.scheduled?.timing.sleepTimer === timing.sleepTimer &&
       this.scheduled.timing.audibleWindows === timing.audibleWindows &&
+      this.scheduled.timing.alarmTimeMs === timing.alarmTimeMs &&
       Math.abs(this.scheduled.clockOriginMs - clockOriginMs) <
         MAX_CLOCK_DRIFT_MS
     ) {
