@@ -1,12 +1,12 @@
 import {
   createStackNavigator,
-  TransitionPresets,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Timer from 'lucide-react-native/icons/timer';
+import {useReducedMotion} from 'react-native-reanimated';
 import routes from '../constants/routes';
 import AlarmEditor from '../screen/Alarms/AlarmEditor';
 import AlarmList from '../screen/Alarms/AlarmList';
@@ -21,17 +21,6 @@ import type {StackParamList} from './types';
 
 const Stack = createStackNavigator<StackParamList>();
 const Tab = createTabNavigator();
-
-const STACK_OPTIONS: StackNavigationOptions = {
-  headerShown: false,
-  cardStyle: {flex: 1},
-};
-
-// A dismissal gesture would compete with sliders and the time spinner.
-const EDITOR_OPTIONS: StackNavigationOptions = {
-  ...TransitionPresets.ModalSlideFromBottomIOS,
-  gestureEnabled: false,
-};
 
 function Tabs() {
   return (
@@ -61,18 +50,30 @@ function Tabs() {
 }
 
 export default function RootStack() {
+  const isMotionReduced = useReducedMotion();
+  const stackOptions: StackNavigationOptions = {
+    headerShown: false,
+    cardStyle: {flex: 1},
+    animation: isMotionReduced ? 'fade' : 'default',
+  };
+  const editorOptions: StackNavigationOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    // A dismissal gesture would compete with sliders and the time spinner.
+    gestureEnabled: false,
+  };
+
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name={routes.TABS} component={Tabs} />
       <Stack.Screen
         name={routes.MIXER}
         component={Mixer}
-        options={EDITOR_OPTIONS}
+        options={editorOptions}
       />
       <Stack.Screen
         name={routes.ALARM_EDITOR}
         component={AlarmEditor}
-        options={EDITOR_OPTIONS}
+        options={editorOptions}
       />
       <Stack.Screen name={routes.SETTINGS} component={Settings} />
       <Stack.Screen name={routes.SOUND_CREDITS} component={SoundCredits} />

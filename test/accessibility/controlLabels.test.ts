@@ -41,13 +41,9 @@ const PATHS: [tab: string, ...buttons: Name[]][] = [
 ];
 
 function isControl({type, props}: Element): boolean {
-  // RBSheet's backdrop and drag handle repeat the sheet's Close button, and are outside its modal region.
-  const isSheetChrome = ['TouchableOpacity', 'DraggableView'].includes(
-    props.testID,
-  );
   return (
     typeof type === 'string' &&
-    !isSheetChrome &&
+    props.accessible !== false &&
     (String(type) === 'TextInput' ||
       'onClick' in props ||
       props.role === 'slider')

@@ -117,7 +117,7 @@ export const PLAYBACK_STEPS = {
       fadeSec: 10 + (choice % 590),
     }),
   ),
-  cancelTimer: createUserStep(sleepTimerCancelled),
+  cancelTimer: createUserStep(() => sleepTimerCancelled()),
   beginCall: createOutputStep(() => ({type: 'interruptionBegan'})),
   endCall: createOutputStep(choice => ({
     type: 'interruptionEnded',

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '../../components/UI/Icon';
 import TapTarget from '../../components/UI/TapTarget';
@@ -16,7 +16,7 @@ export default function TabBar({tabs, activeName, onSelect}: TabBarProps) {
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {tabs.map(({name, icon}) => {
+      {tabs.map(({name, icon}, index) => {
         const isActive = name === activeName;
         const color = isActive ? 'accent' : 'textSecondary';
         return (
@@ -24,6 +24,12 @@ export default function TabBar({tabs, activeName, onSelect}: TabBarProps) {
             key={name}
             label={name}
             role="tab"
+            // iOS has no trait for the tab role.
+            aria-valuetext={
+              Platform.OS === 'ios'
+                ? `tab, ${index + 1} of ${tabs.length}`
+                : undefined
+            }
             aria-selected={isActive}
             onPress={() => onSelect(name)}
             style={styles.tab}>

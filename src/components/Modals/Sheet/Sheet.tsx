@@ -60,6 +60,11 @@ export default function Sheet({
     };
   }, [isVisible, sheetId, dispatch]);
 
+  // iOS never reports the dismissal of a modal in a hidden tab, whose host view would go on blocking touches.
+  if (!isFocused) {
+    return null;
+  }
+
   // The window's native fade replaces RBSheet's height animation, which runs in JavaScript.
   return (
     <RBSheet

@@ -7,6 +7,9 @@ import TapTarget from '../TapTarget';
 import Typography from '../Typography';
 import styles from './styles';
 
+// Four lines must fit a tile of fixed height.
+const MAX_FONT_SCALE = 1.3;
+
 export default function MediaTile({
   title,
   caption,
@@ -31,10 +34,17 @@ export default function MediaTile({
           <View style={styles.scrim}>
             <GradientFill stops={gradients.tileScrim} />
           </View>
-          <Typography variant="bodyStrong" numberOfLines={2}>
+          <Typography
+            variant="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Typography>
-          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {caption}
           </Typography>
         </View>

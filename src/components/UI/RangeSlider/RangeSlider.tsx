@@ -46,6 +46,8 @@ export default function RangeSlider({
       onAccessibilityAction={handleAccessibilityAction}>
       <View aria-hidden>
         <Slider
+          // iOS clamps a new value to the previous maximum.
+          key={range.max}
           testID={`${label} track`}
           value={value}
           minimumValue={range.min}

@@ -7,6 +7,8 @@ interface SegmentedPickerProps<Value> {
   label: string;
   options: readonly {value: Value; title: string}[];
   value: Value;
+  /** Fills the width. Leave it off beside a title, where Yoga would give it the whole row. */
+  isStretched?: boolean;
   onChange(value: Value): void;
 }
 
@@ -14,6 +16,7 @@ export default function SegmentedPicker<Value>({
   label,
   options,
   value,
+  isStretched,
   onChange,
 }: SegmentedPickerProps<Value>) {
   return (
@@ -27,7 +30,7 @@ export default function SegmentedPicker<Value>({
             role="radio"
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            style={styles.segment}>
+            style={[styles.segment, isStretched && styles.stretched]}>
             <View style={[styles.pill, isChecked && styles.checked]}>
               <Typography
                 variant="label"

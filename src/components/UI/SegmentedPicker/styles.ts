@@ -8,7 +8,8 @@ export default StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.control,
   },
-  segment: {flexGrow: 1, flexShrink: 1, minWidth: 68, padding: 3},
+  stretched: {flexGrow: 1},
+  segment: {flexShrink: 1, minWidth: 68, padding: 3},
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

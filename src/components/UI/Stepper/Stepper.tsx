@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {View} from 'react-native';
 import {clampToRange, type NumberRange} from '../../../domain/numberRange';
+import {useAnnounceChange} from '../../../hooks/useAnnounceChange';
 import IconButton from '../IconButton';
 import Typography from '../Typography';
 import styles from './styles';
@@ -23,6 +24,9 @@ export default function Stepper({
   formatValue,
   onChange,
 }: StepperProps) {
+  const spokenValue = `${label}, ${formatValue(value)}`;
+  useAnnounceChange(spokenValue);
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -34,8 +38,7 @@ export default function Stepper({
       <Typography
         isCentered
         isTabular
-        aria-live="polite"
-        aria-label={`${label}, ${formatValue(value)}`}
+        aria-label={spokenValue}
         style={styles.value}>
         {formatValue(value)}
       </Typography>

@@ -1,11 +1,11 @@
-import {useEffect} from 'react';
+import {useEffect, useRef, type ComponentRef} from 'react';
 import {
   AccessibilityInfo,
   TextInput,
   View,
   type TextInputProps,
 } from 'react-native';
-import {colors, DEFAULT_MAX_FONT_SCALE} from '../../../theme';
+import {colors, DEFAULT_MAX_FONT_SCALE, durations} from '../../../theme';
 import Typography from '../Typography';
 import styles from './styles';
 
@@ -17,8 +17,23 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export default function TextField({
   label,
   error,
+  autoFocus,
   ...inputProps
 }: TextFieldProps) {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  // Android ignores a keyboard request until the enclosing sheet's window has focus.
+  useEffect(() => {
+    if (!autoFocus) {
+      return;
+    }
+    const timeout = setTimeout(
+      () => inputRef.current?.focus(),
+      durations.transitionMs,
+    );
+    return () => clearTimeout(timeout);
+  }, [autoFocus]);
+
   useEffect(() => {
     if (error) {
       AccessibilityInfo.announceForAccessibility(error);
@@ -31,6 +46,7 @@ export default function TextField({
         {label}
       </Typography>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance="dark"
         returnKeyType="done"

@@ -1,11 +1,7 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import AlarmOptions from '../../../components/Features/Alarms/AlarmOptions';
 import PhoneLimitsNote from '../../../components/Features/Alarms/PhoneLimitsNote';
@@ -23,6 +19,7 @@ import {
   getAlarmSettings,
   type AlarmSettings,
 } from '../../../domain/alarms/alarm';
+import {useLeaveConfirmation} from '../../../hooks/useLeaveConfirmation';
 import type {StackParamList} from '../../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectAlarm} from '../../../redux/selectors/alarms';
@@ -35,7 +32,7 @@ type AlarmEditorProps = StackScreenProps<
   typeof routes.ALARM_EDITOR
 >;
 
-export default function AlarmEditor({navigation, route}: AlarmEditorProps) {
+export default function AlarmEditor({route}: AlarmEditorProps) {
   const alarmId = route.params?.alarmId;
   const dispatch = useAppDispatch();
   const {TimePicker} = usePlatformComponents();
@@ -51,40 +48,12 @@ export default function AlarmEditor({navigation, route}: AlarmEditorProps) {
     [],
   );
 
-  // Also keeps a second tap on Save from creating a second alarm.
-  const isFinishedRef = useRef(false);
-  const [preventedAction, setPreventedAction] =
-    useState<NavigationAction | null>(null);
   const hasChanges =
     JSON.stringify(settings) !== JSON.stringify(initialSettings);
-  usePreventRemove(hasChanges, ({data}) =>
-    isFinishedRef.current
-      ? navigation.dispatch(data.action)
-      : setPreventedAction(data.action),
-  );
-
-  function closeEditor() {
-    isFinishedRef.current = true;
-    setPreventedAction(null);
-    if (preventedAction) {
-      navigation.dispatch(preventedAction);
-    } else {
-      navigation.goBack();
-    }
-  }
-
-  function saveAndClose() {
-    if (!isFinishedRef.current && dispatch(saveAlarm(settings, alarmId))) {
-      closeEditor();
-    }
-  }
-
-  function deleteAndClose(id: string) {
-    if (!isFinishedRef.current) {
-      dispatch(deleteAlarm(id));
-      closeEditor();
-    }
-  }
+  const {isConfirming, cancelLeaving, leaveScreen} =
+    useLeaveConfirmation(hasChanges);
+  const saveAndClose = () =>
+    leaveScreen(() => dispatch(saveAlarm(settings, alarmId)));
 
   return (
     <ScreenFrame>
@@ -97,7 +66,7 @@ export default function AlarmEditor({navigation, route}: AlarmEditorProps) {
             label="Delete alarm"
             icon={Trash}
             variant="destructive"
-            onPress={() => deleteAndClose(alarmId)}
+            onPress={() => leaveScreen(() => dispatch(deleteAlarm(alarmId)))}
           />
         )}
       </StackHeader>
@@ -125,15 +94,19 @@ export default function AlarmEditor({navigation, route}: AlarmEditorProps) {
         <PillButton title="Save" onPress={saveAndClose} />
       </View>
       <ConfirmationSheet
-        isOpen={preventedAction !== null}
+        isOpen={isConfirming}
         title="Save this alarm?"
         message="Your changes haven’t been saved yet."
         buttons={[
           {title: 'Save alarm', onPress: saveAndClose},
-          {title: 'Discard changes', isDestructive: true, onPress: closeEditor},
+          {
+            title: 'Discard changes',
+            isDestructive: true,
+            onPress: () => leaveScreen(),
+          },
         ]}
         cancelTitle="Keep editing"
-        onClose={() => setPreventedAction(null)}
+        onClose={cancelLeaving}
       />
     </ScreenFrame>
   );

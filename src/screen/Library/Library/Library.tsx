@@ -37,26 +37,18 @@ export default function Library() {
   const viewMode = useAppSelector(selectViewMode);
   const areAllExpanded = useAppSelector(selectAreAllExpanded);
   const isOffline = useAppSelector(selectIsOffline);
-  // The item outlasts `isOpen`, so that the sheet keeps its content while it fades out.
-  const [options, setOptions] = useState<{
-    item: PlaybackItem;
-    isOpen: boolean;
-  } | null>(null);
+  const [optionsItem, setOptionsItem] = useState<PlaybackItem | null>(null);
   const isTileView = viewMode === 'tile';
 
-  const openOptions = useCallback(
-    (item: PlaybackItem) => setOptions({item, isOpen: true}),
-    [],
-  );
   const renderRow = useCallback(
     ({item: row}: ListRenderItemInfo<LibraryRow>) => (
       <LibraryListRow
         row={row}
         isTileView={isTileView}
-        onOpenOptions={openOptions}
+        onOpenOptions={setOptionsItem}
       />
     ),
-    [isTileView, openOptions],
+    [isTileView],
   );
 
   return (
@@ -103,12 +95,10 @@ export default function Library() {
         contentContainerStyle={styles.content}
       />
       <MiniPlayer />
-      {options && (
-        <ItemOptionsSheet
-          {...options}
-          onClose={() => setOptions({...options, isOpen: false})}
-        />
-      )}
+      <ItemOptionsSheet
+        item={optionsItem}
+        onClose={() => setOptionsItem(null)}
+      />
     </ScreenFrame>
   );
 }

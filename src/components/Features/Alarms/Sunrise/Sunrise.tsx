@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -23,7 +24,14 @@ export default function Sunrise({endMs}: SunriseProps) {
 
   useEffect(() => {
     const duration = Math.max(0, endMs - Date.now());
-    dimming.set(withTiming(0, {duration, easing: Easing.linear}));
+    // Reduce Motion would skip to full brightness, and a slow fade is not motion.
+    dimming.set(
+      withTiming(0, {
+        duration,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
   }, [dimming, endMs]);
 
   return (

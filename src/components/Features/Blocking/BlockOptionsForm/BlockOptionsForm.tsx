@@ -65,6 +65,7 @@ export default function BlockOptionsForm({flow}: BlockOptionsFormProps) {
           Intensity
         </Typography>
         <SegmentedPicker
+          isStretched
           label="Intensity"
           options={INTENSITY_OPTIONS}
           value={intensity}
@@ -79,6 +80,7 @@ export default function BlockOptionsForm({flow}: BlockOptionsFormProps) {
           Time
         </Typography>
         <SegmentedPicker
+          isStretched
           label="Time"
           options={MODE_OPTIONS}
           value={mode}

@@ -1,3 +1,4 @@
+import {useRetainedValue} from '../../../../hooks/useRetainedValue';
 import {useAppSelector} from '../../../../redux/hooks';
 import {
   selectAccessStatus,
@@ -32,7 +33,7 @@ function Overview({flow}: BlockingSheetProps) {
 
 /** One sheet with several pages, because iOS presents one modal at a time. */
 export default function BlockingSheet({flow}: BlockingSheetProps) {
-  const page = flow.page ?? 'overview';
+  const page = useRetainedValue(flow.page) ?? 'overview';
   return (
     <Sheet
       isOpen={flow.page !== null}

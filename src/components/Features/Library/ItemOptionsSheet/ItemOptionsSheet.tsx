@@ -1,5 +1,6 @@
 import {getSound} from '../../../../domain/library/catalog';
 import type {PlaybackItem} from '../../../../domain/playback/playbackItem';
+import {useRetainedValue} from '../../../../hooks/useRetainedValue';
 import {useAppSelector} from '../../../../redux/hooks';
 import {selectMix} from '../../../../redux/selectors/mixes';
 import Sheet from '../../../Modals/Sheet';
@@ -7,23 +8,24 @@ import MixOptions from '../MixOptions';
 import SoundOptions from '../SoundOptions';
 
 interface ItemOptionsSheetProps {
-  item: PlaybackItem;
-  isOpen: boolean;
+  /** Null closes the sheet. */
+  item: PlaybackItem | null;
   onClose(): void;
 }
 
 export default function ItemOptionsSheet({
   item,
-  isOpen,
   onClose,
 }: ItemOptionsSheetProps) {
+  const shownItem = useRetainedValue(item);
   const mix = useAppSelector(state =>
-    item.type === 'mix' ? selectMix(state, item.id) : undefined,
+    shownItem?.type === 'mix' ? selectMix(state, shownItem.id) : undefined,
   );
-  const sound = item.type === 'sound' ? getSound(item.id) : undefined;
+  const sound =
+    shownItem?.type === 'sound' ? getSound(shownItem.id) : undefined;
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen={item !== null}
       title={sound?.title ?? mix?.name ?? ''}
       onClose={onClose}>
       {sound && <SoundOptions soundId={sound.id} onDone={onClose} />}

@@ -1,12 +1,6 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useState} from 'react';
+import {useLeaveConfirmation} from '../../../../hooks/useLeaveConfirmation';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import {selectHasUnsavedMixChanges} from '../../../../redux/selectors/playback';
-import type {AppThunk} from '../../../../redux/store';
 import {saveMixChanges} from '../../../../redux/thunks/mixes';
 import {discardDraft} from '../../../../redux/thunks/playback';
 import ConfirmationSheet from '../../../Modals/ConfirmationSheet';
@@ -14,40 +8,28 @@ import ConfirmationSheet from '../../../Modals/ConfirmationSheet';
 /** Asks before the screen closes with unsaved changes to a saved mix. */
 export default function UnsavedMixGuard() {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedMixChanges);
-  const [preventedAction, setPreventedAction] =
-    useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({data}) =>
-    setPreventedAction(data.action),
-  );
-
-  function resolveAndLeave(resolution: AppThunk) {
-    dispatch(resolution);
-    setPreventedAction(null);
-    if (preventedAction) {
-      navigation.dispatch(preventedAction);
-    }
-  }
+  const {isConfirming, cancelLeaving, leaveScreen} =
+    useLeaveConfirmation(hasUnsavedChanges);
 
   return (
     <ConfirmationSheet
-      isOpen={preventedAction !== null}
+      isOpen={isConfirming}
       title="Keep your changes?"
       message="You changed this mix since you last saved it."
       buttons={[
         {
           title: 'Save changes',
-          onPress: () => resolveAndLeave(saveMixChanges()),
+          onPress: () => leaveScreen(() => dispatch(saveMixChanges())),
         },
         {
           title: 'Discard changes',
           isDestructive: true,
-          onPress: () => resolveAndLeave(discardDraft()),
+          onPress: () => leaveScreen(() => dispatch(discardDraft())),
         },
       ]}
       cancelTitle="Keep editing"
-      onClose={() => setPreventedAction(null)}
+      onClose={cancelLeaving}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {useRetainedValue} from '../../../../hooks/useRetainedValue';
 import {useAppDispatch} from '../../../../redux/hooks';
 import {chooseFocusItem} from '../../../../redux/thunks/pomodoro';
 import Sheet from '../../../Modals/Sheet';
@@ -18,7 +19,8 @@ export default function FocusSettingsSheet({
   onPageChange,
 }: FocusSettingsSheetProps) {
   const dispatch = useAppDispatch();
-  const showsSounds = page === 'sound' || page === 'settingsSound';
+  const shownPage = useRetainedValue(page);
+  const showsSounds = shownPage === 'sound' || shownPage === 'settingsSound';
 
   return (
     <Sheet

@@ -4,6 +4,7 @@ import {
   type ScheduledPhase,
 } from '../../../../domain/pomodoro/session';
 import {SECOND_MS} from '../../../../domain/time/units';
+import {useAnnounceChange} from '../../../../hooks/useAnnounceChange';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../redux/hooks';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../../../../redux/selectors/pomodoro';
 import FinishedRing from '../FinishedRing';
 import PhaseRing from '../PhaseRing';
-import {useAnnounceChange} from './useAnnounceChange';
 
 interface SessionRingProps {
   diameter: number;

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useIsVisible} from '../../../../hooks/useIsVisible';
+import {useIsVisible} from './useIsVisible';
 
 /** Has a screen reader say `message` when it changes on a visible screen. */
 export function useAnnounceChange(message: string): void {
