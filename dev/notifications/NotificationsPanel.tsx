@@ -34,7 +34,7 @@ function formatTime(timeMs: number): string {
 }
 
 function ResponseButtons({request}: {request: NotificationRequest}) {
-  function respond(action: NotificationResponse['action']) {
+  function sendResponse(action: NotificationResponse['action']) {
     respondToNotification({request, action});
     if (action === 'open') {
       setScreenLocked(false);
@@ -43,11 +43,11 @@ function ResponseButtons({request}: {request: NotificationRequest}) {
 
   return (
     <>
-      <button onClick={() => respond('open')}>Open</button>
+      <button onClick={() => sendResponse('open')}>Open</button>
       {request.kind === 'alarm' && (
         <>
-          <button onClick={() => respond('snooze')}>Snooze</button>
-          <button onClick={() => respond('stop')}>Stop</button>
+          <button onClick={() => sendResponse('snooze')}>Snooze</button>
+          <button onClick={() => sendResponse('stop')}>Stop</button>
         </>
       )}
     </>

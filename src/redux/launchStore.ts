@@ -51,7 +51,7 @@ export function launchStore(services: Services): AppStore {
     });
   }
 
-  async function launch() {
+  async function loadStateAndStartListeners() {
     let damagedSliceNames: string[];
     try {
       ({damagedSliceNames} = await storage.loadSlices());
@@ -80,7 +80,7 @@ export function launchStore(services: Services): AppStore {
       launchRetried.match(action) &&
       previousState.app.launchStatus !== 'loading' &&
       previousState.app.launchStatus !== 'ready',
-    effect: launch,
+    effect: loadStateAndStartListeners,
   });
   // iOS can launch the app before the first unlock, when the storage is still encrypted.
   services.systemMonitor.subscribe(() => {
@@ -88,6 +88,6 @@ export function launchStore(services: Services): AppStore {
       dispatch(launchRetried());
     }
   });
-  launch();
+  loadStateAndStartListeners();
   return store;
 }

@@ -20,7 +20,6 @@ export const colors = {
   track: 'rgba(255, 255, 255, 0.24)',
   divider: 'rgba(255, 255, 255, 0.08)',
   outline: 'rgba(255, 255, 255, 0.45)',
-  transparent: 'transparent',
 };
 
 export type ColorRole = keyof typeof colors;

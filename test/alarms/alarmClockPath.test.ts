@@ -9,7 +9,7 @@ import {
   getAlarm,
   getRingingId,
   listPendingTimes,
-  stayClosedUntil,
+  killAndSetClock,
 } from './alarmSteps';
 
 /** The one-time alarm "06:30" is set for tomorrow. */
@@ -21,7 +21,7 @@ async function launchAndroidPhone(settings?: Parameters<typeof addAlarm>[2]) {
 
 async function launchRingingPhone(settings?: Parameters<typeof addAlarm>[2]) {
   const {phone, alarmClock} = await launchAndroidPhone(settings);
-  stayClosedUntil(phone, '2027-01-12T06:30');
+  killAndSetClock(phone, '2027-01-12T06:30');
   alarmClock.startRinging('06:30');
   await phone.launch();
   return {phone, alarmClock};
@@ -69,9 +69,9 @@ test('a cold start shows the ringing alarm and leaves the sound to Kotlin', asyn
 
 test('an alarm that Kotlin started late is not turned off as overdue', async () => {
   const {phone, alarmClock} = await launchAndroidPhone();
-  stayClosedUntil(phone, '2027-01-12T06:41');
+  killAndSetClock(phone, '2027-01-12T06:41');
   alarmClock.startRinging('06:30');
-  stayClosedUntil(phone, '2027-01-12T06:45');
+  killAndSetClock(phone, '2027-01-12T06:45');
   await phone.launch();
   expect(alarmClock.plan?.alarms).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import {ALL_WEEKDAYS} from '../../src/domain/alarms/occurrence';
 import {selectAlarmProblem} from '../../src/redux/selectors/alarms';
 import {playItem} from '../../src/redux/thunks/playback';
 import {FakeDevice} from '../support/FakeDevice';
+import {getToastMessage} from '../support/playbackSetup';
 import {launchPhone} from '../support/TestPhone';
 import {
   addAlarm,
@@ -9,9 +10,8 @@ import {
   formatTimes,
   getAlarm,
   getRingingId,
-  getToastMessage,
   listPendingTimes,
-  stayClosedUntil,
+  killAndSetClock,
 } from './alarmSteps';
 
 const DAILY = {repeatDays: ALL_WEEKDAYS};
@@ -74,7 +74,7 @@ test('a one-time alarm at a nonexistent time is fixed after the gap', async () =
 test('Stop on the system alert turns a one-time alarm off for good', async () => {
   const {phone, alarmKit} = await launchAlarmKitPhone();
   await addAlarm(phone, '06:30');
-  stayClosedUntil(phone, '2027-01-12T06:31');
+  killAndSetClock(phone, '2027-01-12T06:31');
   await alarmKit.respond('stop');
   await phone.launch();
   expect(getAlarm(phone, '06:30')?.enabled).toBe(false);
@@ -85,7 +85,7 @@ test('a background sync keeps a one-time alarm whose alert is late', async () =>
   const {phone, alarmKit} = await launchAlarmKitPhone();
   alarmKit.alertDelayMs = 60_000;
   await addAlarm(phone, '06:30');
-  stayClosedUntil(phone, '2027-01-12T06:30:30');
+  killAndSetClock(phone, '2027-01-12T06:30:30');
   await phone.launch({isInForeground: false});
   expect(formatTimes(alarmKit.getScheduled())).toEqual(['Tue 06:31']);
 });
@@ -93,9 +93,9 @@ test('a background sync keeps a one-time alarm whose alert is late', async () =>
 test('yesterday’s Stop does not end today’s ringing', async () => {
   const {phone, alarmKit} = await launchAlarmKitPhone();
   await addAlarm(phone, '06:30', DAILY);
-  stayClosedUntil(phone, '2027-01-12T06:31');
+  killAndSetClock(phone, '2027-01-12T06:31');
   await alarmKit.respond('stop');
-  stayClosedUntil(phone, '2027-01-13T06:31');
+  killAndSetClock(phone, '2027-01-13T06:31');
   await phone.launch();
   expect(getRingingId(phone)).toBe('06:30');
 });
@@ -103,7 +103,7 @@ test('yesterday’s Stop does not end today’s ringing', async () => {
 test('Open hands a long-running alert to the ringing screen', async () => {
   const {phone, alarmKit} = await launchAlarmKitPhone();
   await addAlarm(phone, '06:30');
-  stayClosedUntil(phone, '2027-01-12T06:50');
+  killAndSetClock(phone, '2027-01-12T06:50');
   await alarmKit.respond('open');
   await phone.launch();
   await phone.advanceTo('2027-01-12T06:51');
@@ -115,7 +115,7 @@ test('the system alerts again at the end of the fade-in if the app is killed', a
   const {phone, alarmKit} = await launchAlarmKitPhone();
   await addAlarm(phone, '09:05');
   await phone.advanceTo('2027-01-11T09:05');
-  stayClosedUntil(phone, '2027-01-11T09:07');
+  killAndSetClock(phone, '2027-01-11T09:07');
   expect(alarmKit.getAlerting()).toHaveLength(1);
 });
 

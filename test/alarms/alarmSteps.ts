@@ -56,10 +56,6 @@ export function answerAlarm(
   return phone.dispatch(alarmAnswered(alarmId, action));
 }
 
-export function getToastMessage(phone: TestPhone): string | undefined {
-  return phone.store.getState().toast.current?.message;
-}
-
 /** Each time as "Tue 06:30". */
 export function formatTimes(items: {timeMs: number}[]): string[] {
   return items.map(({timeMs}) => dayjs(timeMs).format('ddd HH:mm'));
@@ -81,7 +77,7 @@ export function getWidgetText({device}: TestPhone): string {
 }
 
 /** Kills the app and moves the clock to `time`, which is local unless it has an offset. */
-export function stayClosedUntil(phone: TestPhone, time: string): void {
+export function killAndSetClock(phone: TestPhone, time: string): void {
   phone.kill();
   jest.setSystemTime(new Date(time));
 }

@@ -5,16 +5,16 @@ import {
   alarmDeleted,
   alarmSwitchedOff,
 } from '../../src/redux/slice/alarmsSlice';
+import {getToastMessage} from '../support/playbackSetup';
 import {launchPhone, type TestPhone} from '../support/TestPhone';
 import {
   addAlarm,
   answerAlarm,
   getAlarm,
   getRingingId,
-  getToastMessage,
   getWidgetText,
   listPendingTimes,
-  stayClosedUntil,
+  killAndSetClock,
 } from './alarmSteps';
 
 const DAILY = {repeatDays: ALL_WEEKDAYS};
@@ -105,7 +105,7 @@ describe('with the app closed', () => {
   test('Snooze at 06:31 rings again at 06:36', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30');
-    stayClosedUntil(phone, '2027-01-12T06:31');
+    killAndSetClock(phone, '2027-01-12T06:31');
     await pressButtonWhileClosed(phone, 'snooze');
     expect(listPendingTimes(phone)).toEqual(['Tue 06:36']);
     expect(getWidgetText(phone)).toBe('Tue 06:36 Alarm');
@@ -114,7 +114,7 @@ describe('with the app closed', () => {
   test('Snooze works on a notification that is an hour old', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30');
-    stayClosedUntil(phone, '2027-01-12T07:30');
+    killAndSetClock(phone, '2027-01-12T07:30');
     await pressButtonWhileClosed(phone, 'snooze');
     expect(listPendingTimes(phone)).toEqual(['Tue 07:35']);
   });
@@ -122,7 +122,7 @@ describe('with the app closed', () => {
   test('an alarm that was stopped does not ring when the app opens', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30', DAILY);
-    stayClosedUntil(phone, '2027-01-12T06:31');
+    killAndSetClock(phone, '2027-01-12T06:31');
     await pressButtonWhileClosed(phone, 'stop');
     await phone.launch();
     expect(getRingingId(phone)).toBeUndefined();
@@ -150,7 +150,7 @@ describe('with the app closed', () => {
   test('opening the app rings the due alarm and silences its notification', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30');
-    stayClosedUntil(phone, '2027-01-12T06:30:10');
+    killAndSetClock(phone, '2027-01-12T06:30:10');
     await phone.launch();
     expect(getRingingId(phone)).toBe('06:30');
     expect(await phone.device.notificationCenter.listDelivered()).toEqual([]);
@@ -159,7 +159,7 @@ describe('with the app closed', () => {
   test('an overdue one-time alarm turns off and never moves to the next day', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30');
-    stayClosedUntil(phone, '2027-01-12T08:00');
+    killAndSetClock(phone, '2027-01-12T08:00');
     await phone.launch();
     expect(getAlarm(phone, '06:30')?.enabled).toBe(false);
     expect(listPendingTimes(phone)).toEqual([]);
@@ -169,7 +169,7 @@ describe('with the app closed', () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:30');
     await addAlarm(phone, '08:00', {repeatDays: [6], label: 'Market'});
-    stayClosedUntil(phone, '2027-01-20T12:00');
+    killAndSetClock(phone, '2027-01-20T12:00');
     expect(getWidgetText(phone)).toBe('Sat 08:00 Market');
   });
 });
@@ -180,7 +180,7 @@ describe('clock changes', () => {
     const phone = await launchPhone();
     await addAlarm(phone, '06:00', DAILY);
     await addAlarm(phone, '02:30', DAILY);
-    stayClosedUntil(phone, '2027-03-28T12:00');
+    killAndSetClock(phone, '2027-03-28T12:00');
     expect(listDeliveryTimes(phone)).toEqual([
       '2027-03-28T01:30:00.000Z',
       '2027-03-28T04:00:00.000Z',
@@ -190,7 +190,7 @@ describe('clock changes', () => {
   test('07:00 rings at 07:00 London time after travel', async () => {
     const phone = await launchPhone();
     await addAlarm(phone, '07:00', DAILY);
-    stayClosedUntil(phone, '2027-01-12T05:50Z');
+    killAndSetClock(phone, '2027-01-12T05:50Z');
     setTimeZone('Europe/London');
     await phone.launch();
     await phone.advanceTo('2027-01-12T06:59Z');
@@ -218,7 +218,7 @@ describe('clock changes', () => {
     await answerAlarm(phone, 'stop');
     await phone.setForeground(false);
     setTimeZone('Europe/London');
-    stayClosedUntil(phone, '2027-01-11T09:05Z');
+    killAndSetClock(phone, '2027-01-11T09:05Z');
     await pressButtonWhileClosed(phone, 'snooze');
     expect(listPendingTimes(phone)[0]).toBe('Mon 09:10');
   });
@@ -235,7 +235,7 @@ describe('clock changes', () => {
     jest.setSystemTime(new Date('2028-01-11T09:00'));
     const phone = await launchPhone();
     await addAlarm(phone, '09:05', DAILY);
-    stayClosedUntil(phone, '2027-01-11T09:00');
+    killAndSetClock(phone, '2027-01-11T09:00');
     await phone.launch();
     await phone.advanceTo('2027-01-11T09:05');
     expect(getRingingId(phone)).toBe('09:05');

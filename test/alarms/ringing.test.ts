@@ -5,13 +5,13 @@ import {downloadsRemoved} from '../../src/redux/slice/downloadsSlice';
 import {volumeChanged} from '../../src/redux/slice/playbackSlice';
 import {requestDownloads} from '../../src/redux/thunks/downloads';
 import {playItem} from '../../src/redux/thunks/playback';
+import {getToastMessage} from '../support/playbackSetup';
 import {launchPhone, type TestPhone} from '../support/TestPhone';
 import {
   addAlarm,
   answerAlarm,
   getAlarm,
   getRingingId,
-  getToastMessage,
   getWidgetText,
   listPendingTimes,
 } from './alarmSteps';

@@ -12,7 +12,13 @@ import {
   volumeChanged,
   volumeDragged,
 } from '../../src/redux/slice/playbackSlice';
-import {addLayer, resumePlayback} from '../../src/redux/thunks/playback';
+import {saveDraftAsMix} from '../../src/redux/thunks/mixes';
+import {
+  addLayer,
+  editMix,
+  resumePlayback,
+  startNewMix,
+} from '../../src/redux/thunks/playback';
 import {
   createDevice,
   createLayers,
@@ -244,4 +250,56 @@ test('the decoded audio of a removed layer is released', async () => {
   expect(
     phone.device.audio.decodedSoundIds.filter(soundId => soundId === 'cafe'),
   ).toHaveLength(2);
+});
+
+describe('a slow download', () => {
+  async function launchWithSlowDownloads() {
+    const device = createDevice(MIXES);
+    device.downloader.completesImmediately = false;
+    const phone = await launchPhone(device);
+    return {
+      phone,
+      completeDownload: () =>
+        phone.perform(() => device.downloader.getLastRequest().complete()),
+    };
+  }
+
+  test('does not replace a draft made after the tap', async () => {
+    const {phone, completeDownload} = await launchWithSlowDownloads();
+    await playSound(phone, 'rain');
+    await playSound(phone, 'ocean-waves');
+    await phone.dispatch(addLayer('brown-noise'));
+
+    await completeDownload();
+
+    expect(await phone.getSettledGains()).toEqual({
+      rain: 1,
+      'brown-noise': 0.5,
+    });
+  });
+
+  test('starts the mix that was saved meanwhile', async () => {
+    const {phone, completeDownload} = await launchWithSlowDownloads();
+    await phone.dispatch(startNewMix('ocean-waves'));
+    await phone.dispatch(saveDraftAsMix('Sea'));
+
+    await completeDownload();
+
+    expect(phone.device.audio.mediaControls).toMatchObject({
+      title: 'Sea',
+      isPlaying: true,
+    });
+  });
+
+  test('does not bring back a layer that was removed meanwhile', async () => {
+    const {phone, completeDownload} = await launchWithSlowDownloads();
+    await phone.dispatch(editMix('Hosted'));
+    await phone.dispatch(layerRemoved('wind'));
+
+    await completeDownload();
+
+    expect(selectSelection(phone.store.getState())?.layers).toEqual(
+      createLayers({cafe: 40}),
+    );
+  });
 });

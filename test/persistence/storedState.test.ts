@@ -1,9 +1,11 @@
+import {SOUNDS} from '../../src/domain/library/catalog';
 import {selectAlarms} from '../../src/redux/selectors/alarms';
 import {selectLaunchStatus} from '../../src/redux/selectors/app';
 import {selectMixes} from '../../src/redux/selectors/mixes';
 import {launchRetried} from '../../src/redux/slice/appSlice';
 import {mixCreated} from '../../src/redux/slice/mixesSlice';
 import {addAlarm, listPendingTimes} from '../alarms/alarmSteps';
+import releasedSoundIds from '../fixtures/released-sound-ids.json';
 import version1 from '../fixtures/stored-state-version-1.json';
 import {FakeDevice} from '../support/FakeDevice';
 import {
@@ -45,6 +47,12 @@ test.each(Object.entries(version1))(
     expect(phone.store.getState()).toMatchObject({[sliceName]: fields});
   },
 );
+
+test('the catalog keeps every sound that a stored mix or alarm can name', () => {
+  expect(SOUNDS.map(({id}) => id)).toEqual(
+    expect.arrayContaining(releasedSoundIds),
+  );
+});
 
 describe('damaged state', () => {
   test('one invalid record is dropped without the others', async () => {

@@ -1,6 +1,6 @@
 import {selectIsPlaying} from '../../src/redux/selectors/playback';
 import {playbackPaused} from '../../src/redux/slice/playbackSlice';
-import {mixesWithOthersChanged} from '../../src/redux/slice/settingsSlice';
+import {allowsOtherAudioChanged} from '../../src/redux/slice/settingsSlice';
 import {sleepTimerStarted} from '../../src/redux/slice/sleepTimerSlice';
 import type {OutputEvent} from '../../src/services/audioEngine/AudioOutput';
 import {createDevice, getToastMessage, playMix} from '../support/playbackSetup';
@@ -162,7 +162,7 @@ describe('the lock-screen controls', () => {
 test('"Play alongside other apps" changes the session while playing', async () => {
   const {phone, audio} = await playWithScreenLocked();
 
-  await phone.dispatch(mixesWithOthersChanged(true));
+  await phone.dispatch(allowsOtherAudioChanged(true));
 
   expect(audio.sessionMode).toBe('mixing');
   expect(audio.getOutputGains()).toEqual(MIX_GAINS);

@@ -1,14 +1,29 @@
+import {DEFAULT_ALARM_SETTINGS} from '../../src/domain/alarms/alarm';
+import {ALL_WEEKDAYS} from '../../src/domain/alarms/occurrence';
 import {MINUTE_MS} from '../../src/domain/time/units';
-import {selectIsPlaying} from '../../src/redux/selectors/playback';
+import {
+  selectIsPlaying,
+  selectPlaybackPlan,
+} from '../../src/redux/selectors/playback';
 import {selectSessionStatus} from '../../src/redux/selectors/pomodoro';
 import {alarmSwitchedOff} from '../../src/redux/slice/alarmsSlice';
 import {volumeChanged} from '../../src/redux/slice/playbackSlice';
 import {sleepTimerStarted} from '../../src/redux/slice/sleepTimerSlice';
+import {saveAlarm} from '../../src/redux/thunks/alarms';
 import {lockIn} from '../../src/redux/thunks/blocking';
-import {chooseFocusItem, startPomodoro} from '../../src/redux/thunks/pomodoro';
+import {addLayer} from '../../src/redux/thunks/playback';
+import {
+  chooseFocusItem,
+  pausePomodoro,
+  resumePomodoro,
+  startPomodoro,
+} from '../../src/redux/thunks/pomodoro';
 import {addAlarm, answerAlarm, getRingingId} from '../alarms/alarmSteps';
 import {VIDEO_APP} from '../fakes/FakeNativeBlocker';
-import {createBlockingDevice} from '../support/focusFixtures';
+import {
+  createBlockingDevice,
+  getGainsAfterRamp,
+} from '../support/focusFixtures';
 import {playSound} from '../support/playbackSetup';
 import {launchPhone} from '../support/TestPhone';
 
@@ -114,4 +129,75 @@ test('a sleep timer ends the focus sound for the session, and the session contin
   expect(selectSessionStatus(phone.store.getState())).toBe('running');
   expect(selectIsPlaying(phone.store.getState())).toBe(false);
   expect(phone.device.audio.getOutputGains()).toEqual({});
+});
+
+test('playback does not resume after Stop on an alert that the suspended app never saw', async () => {
+  const device = createBlockingDevice();
+  device.alarmSystem.alarmKit.authorization = 'authorized';
+  const phone = await launchPhone(device);
+  await addAlarm(phone, '09:10');
+  await playSound(phone, 'rain');
+  await phone.setForeground(false);
+  await phone.advanceTo('2027-01-11T09:10:00');
+  await phone.perform(() => device.audio.emit({type: 'interruptionBegan'}));
+  await phone.perform(() => device.alarmSystem.alarmKit.respond('stop'));
+
+  await phone.perform(() =>
+    device.audio.emit({type: 'interruptionEnded', mayResume: true}),
+  );
+
+  expect(await phone.getSettledGains()).toEqual({});
+});
+
+test('a daily alarm saved for a time that has just passed stops playback only tomorrow', async () => {
+  const phone = await launchPhone();
+  await playSound(phone, 'rain');
+  await phone.advanceTime(30 * MINUTE_MS);
+
+  // Read at once, before a deadline has refreshed the store's time.
+  phone.store.dispatch(
+    saveAlarm({
+      ...DEFAULT_ALARM_SETTINGS,
+      hour: 9,
+      minute: 15,
+      repeatDays: ALL_WEEKDAYS,
+    }),
+  );
+
+  expect(selectPlaybackPlan(phone.store.getState()).alarmTimeMs).toBe(
+    Date.parse('2027-01-12T09:15:00'),
+  );
+});
+
+describe('a focus sound', () => {
+  async function startSessionWithRain() {
+    const phone = await launchPhone();
+    await phone.dispatch(chooseFocusItem({type: 'sound', id: 'rain'}));
+    await phone.dispatch(startPomodoro());
+    return phone;
+  }
+
+  test('stays silent in a break after a headset sent Play', async () => {
+    const phone = await startSessionWithRain();
+    await phone.perform(() =>
+      phone.device.audio.emit({type: 'remoteCommand', command: 'play'}),
+    );
+
+    await phone.advanceTime(27 * MINUTE_MS);
+
+    expect(await phone.getSettledGains()).toEqual({rain: 0});
+  });
+
+  test('keeps an added layer through Pause and Resume', async () => {
+    const phone = await startSessionWithRain();
+    await phone.dispatch(addLayer('brown-noise'));
+
+    await phone.dispatch(pausePomodoro());
+    await phone.dispatch(resumePomodoro());
+
+    expect(await getGainsAfterRamp(phone)).toEqual({
+      rain: 0.8,
+      'brown-noise': 0.4,
+    });
+  });
 });

@@ -19,7 +19,7 @@ import {mixDeleted, mixEdited} from '../../src/redux/slice/mixesSlice';
 import {layerRemoved, volumeChanged} from '../../src/redux/slice/playbackSlice';
 import {
   cellularDownloadsChanged,
-  mixesWithOthersChanged,
+  allowsOtherAudioChanged,
 } from '../../src/redux/slice/settingsSlice';
 import {
   sleepTimerCancelled,
@@ -165,7 +165,9 @@ export const ALL_STEPS = {
   setCellularDownloads: createUserStep(choice =>
     cellularDownloadsChanged(choice % 2 === 0),
   ),
-  setMixing: createUserStep(choice => mixesWithOthersChanged(choice % 2 === 0)),
+  setMixing: createUserStep(choice =>
+    allowsOtherAudioChanged(choice % 2 === 0),
+  ),
   chooseFocusSound: createUserStep(choice =>
     chooseFocusItem({type: 'sound', id: pickSoundId(choice)}),
   ),

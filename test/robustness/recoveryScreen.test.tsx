@@ -1,6 +1,7 @@
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import App from '../../App';
+import {addAlarm} from '../alarms/alarmSteps';
 import {fakePlatformComponents} from '../fakes/fakePlatformComponents';
 import {gradients} from '../../src/theme';
 import type {GradientProps} from '../../src/components/platformComponents';
@@ -38,7 +39,7 @@ function GradientThatFailsOnPlay({colors}: GradientProps) {
   return <View />;
 }
 
-test('a render error shows the recovery screen', async () => {
+async function renderFailingApp() {
   const phone = await launchPhone();
   const platformComponents = {
     ...fakePlatformComponents,
@@ -59,5 +60,23 @@ test('a render error shows the recovery screen', async () => {
   await phone.settle();
   consoleError.mockRestore();
 
+  return phone;
+}
+
+test('a render error shows the recovery screen', async () => {
+  await renderFailingApp();
+
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('a ringing alarm can be stopped on the recovery screen', async () => {
+  const phone = await renderFailingApp();
+  await addAlarm(phone, '09:01');
+  await phone.advanceTo('2027-01-11T09:01:10');
+
+  await phone.perform(() =>
+    fireEvent.press(screen.getByRole('button', {name: 'Stop alarm'})),
+  );
+
+  expect(await phone.getSettledGains()).toEqual({});
 });

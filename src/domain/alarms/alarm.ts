@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {getSound, soundIdSchema} from '../library/catalog';
 import {createIntegerSchema} from '../numberRange';
 import {ALARM_TONE_SOURCE, ALARM_TONE_TITLE} from '../playback/soundSource';
-import {exceedsCharacterCount} from '../text/userText';
+import {getLengthError} from '../text/userText';
 
 export const MAX_LABEL_LENGTH = 30;
 export const FADE_IN_RANGE_SEC = {min: 30, max: 600};
@@ -61,9 +61,7 @@ export const DEFAULT_ALARM_SETTINGS: AlarmSettings = {
 
 /** `label` must be normalized with `normalizeUserText`. */
 export function getLabelError(label: string): string | null {
-  return exceedsCharacterCount(label, MAX_LABEL_LENGTH)
-    ? `Use ${MAX_LABEL_LENGTH} characters or fewer.`
-    : null;
+  return getLengthError(label, MAX_LABEL_LENGTH);
 }
 
 export function getAlarmSettings(alarm: AlarmSettings): AlarmSettings {

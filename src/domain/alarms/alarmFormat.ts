@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
+import {ALARM_TONE_TITLE} from '../playback/soundSource';
+import {formatCount} from '../text/formatCount';
 import {
   formatClockTime,
-  formatCount,
   formatDuration,
   formatSpokenDuration,
 } from '../time/format';
@@ -86,7 +87,7 @@ export function formatAlarmDays(
     : formatRepeatDays(alarm.repeatDays, firstWeekday);
 }
 
-function formatTimeUntilWith(
+function formatRemainingTime(
   timeMs: number,
   nowMs: number,
   formatSec: (durationSec: number) => string,
@@ -102,13 +103,22 @@ function formatTimeUntilWith(
 
 /** "7 h 42 min" or "2 days 3 h". */
 export function formatTimeUntil(timeMs: number, nowMs: number): string {
-  return formatTimeUntilWith(timeMs, nowMs, formatDuration);
+  return formatRemainingTime(timeMs, nowMs, formatDuration);
 }
 
 export function formatSpokenTimeUntil(timeMs: number, nowMs: number): string {
-  return formatTimeUntilWith(timeMs, nowMs, formatSpokenDuration);
+  return formatRemainingTime(timeMs, nowMs, formatSpokenDuration);
 }
 
 export function formatSnoozeLabel({snoozeMin}: Alarm): string {
   return `Snooze ${snoozeMin} min`;
+}
+
+/** Names the alarms that lose their sound. Null if there are none. */
+export function formatAlarmWarning(alarmNames: string[]): string | null {
+  if (alarmNames.length === 0) {
+    return null;
+  }
+  const subject = alarmNames.length === 1 ? 'This alarm' : 'These alarms';
+  return `${subject} will ring with ${ALARM_TONE_TITLE} instead: ${alarmNames.join(', ')}.`;
 }

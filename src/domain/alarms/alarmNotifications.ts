@@ -12,7 +12,7 @@ import {
   type Alarm,
   type AlarmSettings,
 } from './alarm';
-import {getTimeoutSec} from './alarmTransitions';
+import {getFadeEndSec, getTimeoutSec} from './alarmTransitions';
 import {getNextOccurrence} from './occurrence';
 
 /** One request stays free for a snooze. */
@@ -45,6 +45,11 @@ function listTriggers(
   if (snoozedUntilSec !== null) {
     const timeMs = snoozedUntilSec * SECOND_MS;
     triggers.push({key: 'snooze', trigger: {type: 'once', timeMs}});
+  }
+  // A kill or an interruption silences the ringing screen.
+  if (isRinging(alarm)) {
+    const timeMs = getFadeEndSec(alarm) * SECOND_MS;
+    triggers.push({key: 'backup', trigger: {type: 'once', timeMs}});
   }
   return triggers;
 }

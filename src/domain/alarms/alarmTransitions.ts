@@ -173,7 +173,7 @@ export function advanceAlarm(
     return storedAlarm;
   }
   let alarm = correctClockRollback(storedAlarm, nowSec);
-  if (isRinging(alarm) && nowSec >= getTimeoutSec(alarm)) {
+  if (isRinging(alarm) && !isAlerting && nowSec >= getTimeoutSec(alarm)) {
     alarm = disableIfFinished({...alarm, ringingSinceSec: null}, nowSec);
   }
   if (!isInForeground || !alarm.enabled) {

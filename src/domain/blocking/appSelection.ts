@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import {formatCount} from '../time/format';
+import {formatCount} from '../text/formatCount';
 import type {BlockingPlatform} from './access';
 
 /** iOS silently shields nothing above this many tokens of one kind. */
-export const MAX_IOS_TOKEN_COUNT = 50;
+const MAX_IOS_TOKEN_COUNT = 50;
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 

@@ -1,4 +1,5 @@
-import {formatAlarmWarning, formatStorageUsed} from './format';
+import {formatAlarmWarning} from '../alarms/alarmFormat';
+import {formatStorageUsed} from './format';
 
 test.each([
   [[], 'No downloads'],

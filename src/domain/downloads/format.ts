@@ -1,5 +1,4 @@
-import {ALARM_TONE_TITLE} from '../playback/soundSource';
-import {formatCount} from '../time/format';
+import {formatCount} from '../text/formatCount';
 
 // Decimal, as in the storage settings of iOS and Android.
 const MEGABYTE_BYTES = 1_000_000;
@@ -17,13 +16,4 @@ export function formatStorageUsed(downloads: {sizeBytes: number}[]): string {
   return downloads.length === 0
     ? 'No downloads'
     : `${formatCount(downloads.length, 'sound')} · ${formatFileSize(getTotalSizeBytes(downloads))}`;
-}
-
-/** Names the alarms that lose their sound. Null if there are none. */
-export function formatAlarmWarning(alarmNames: string[]): string | null {
-  if (alarmNames.length === 0) {
-    return null;
-  }
-  const subject = alarmNames.length === 1 ? 'This alarm' : 'These alarms';
-  return `${subject} will ring with ${ALARM_TONE_TITLE} instead: ${alarmNames.join(', ')}.`;
 }

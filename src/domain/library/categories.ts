@@ -1,4 +1,4 @@
-import {SOUND_CATEGORIES} from './catalog';
+import {SOUND_CATEGORIES, SOUNDS, type Sound} from './catalog';
 
 /** The folders of the Library, in display order. */
 export const LIBRARY_CATEGORIES = [
@@ -16,3 +16,11 @@ export const CATEGORY_TITLES: Record<LibraryCategory, string> = {
   downloads: 'Downloads',
   mixes: 'My Mixes',
 };
+
+/** The catalog by category, as sections of a list. */
+export function createSoundSections<Item>(createItem: (sound: Sound) => Item) {
+  return SOUND_CATEGORIES.map(category => ({
+    title: CATEGORY_TITLES[category],
+    data: SOUNDS.filter(sound => sound.category === category).map(createItem),
+  }));
+}

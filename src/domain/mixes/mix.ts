@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import {getSound, soundIdSchema} from '../library/catalog';
 import {createIntegerSchema} from '../numberRange';
-import {exceedsCharacterCount} from '../text/userText';
+import {getLengthError} from '../text/userText';
 import {timestampSchema} from '../time/timestampSchema';
 
 export const MAX_LAYER_COUNT = 5;
-export const MAX_MIX_NAME_LENGTH = 40;
+export const MAX_LAYERS_NOTICE = `Maximum ${MAX_LAYER_COUNT} layers`;
+const MAX_MIX_NAME_LENGTH = 40;
 export const MAX_VOLUME = 100;
 export const ADDED_LAYER_VOLUME = 50;
 export const VOLUME_RANGE = {min: 0, max: MAX_VOLUME};
@@ -42,10 +43,7 @@ export function getMixNameError(name: string): string | null {
   if (name === '') {
     return 'Give your mix a name.';
   }
-  if (exceedsCharacterCount(name, MAX_MIX_NAME_LENGTH)) {
-    return `Use ${MAX_MIX_NAME_LENGTH} characters or fewer.`;
-  }
-  return null;
+  return getLengthError(name, MAX_MIX_NAME_LENGTH);
 }
 
 export function getLayerRefusal(
@@ -55,9 +53,7 @@ export function getLayerRefusal(
   if (layers.some(layer => layer.soundId === soundId)) {
     return 'Already in this mix';
   }
-  return layers.length >= MAX_LAYER_COUNT
-    ? `Maximum ${MAX_LAYER_COUNT} layers`
-    : null;
+  return layers.length >= MAX_LAYER_COUNT ? MAX_LAYERS_NOTICE : null;
 }
 
 export function areLayersEqual(first: MixLayer[], second: MixLayer[]): boolean {

@@ -1,5 +1,6 @@
 import type {NotificationRequest} from '../notifications/notification';
-import {formatCount, formatDuration} from '../time/format';
+import {formatCount} from '../text/formatCount';
+import {formatDuration} from '../time/format';
 import {SECOND_MS} from '../time/units';
 import type {PomodoroDurations} from './durations';
 import {getPhase, type Phase} from './phases';

@@ -12,11 +12,11 @@ export function normalizeUserText(text: string): string {
 }
 
 /** Counts user-visible characters, so an emoji sequence is one. */
-export function exceedsCharacterCount(text: string, maxCount: number): boolean {
-  return (
+export function getLengthError(text: string, maxCount: number): string | null {
+  const isTooLong =
     text.length > maxCount * MAX_CODE_UNITS_PER_CHARACTER ||
-    countGraphemes(text) > maxCount
-  );
+    countGraphemes(text) > maxCount;
+  return isTooLong ? `Use ${maxCount} characters or fewer.` : null;
 }
 
 // The digit zero on keypads for Latin, Arabic, Persian, Devanagari, Bengali, Thai, Burmese and CJK text.

@@ -1,11 +1,8 @@
 import dayjs from 'dayjs';
+import {formatCount} from '../text/formatCount';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "07:05" or "7:05 AM". */
@@ -18,13 +15,12 @@ export function formatClockTime(
 
 /** "4:05" or "1:04:05". Rounds up, so that 0:00 appears only at the end. */
 export function formatCountdown(durationSec: number): string {
-  const totalSec = Math.max(0, Math.ceil(durationSec));
-  const hours = Math.floor(totalSec / 3600);
-  const minutes = Math.floor(totalSec / 60) % 60;
-  const seconds = padTwoDigits(totalSec % 60);
-  return hours > 0
-    ? `${hours}:${padTwoDigits(minutes)}:${seconds}`
-    : `${minutes}:${seconds}`;
+  const {hours, minutes, seconds} = splitDuration(
+    Math.max(0, Math.ceil(durationSec)),
+  );
+  const leadingParts =
+    hours > 0 ? `${hours}:${padTwoDigits(minutes)}` : minutes;
+  return `${leadingParts}:${padTwoDigits(seconds)}`;
 }
 
 function splitDuration(durationSec: number) {
@@ -61,4 +57,10 @@ export function formatSpokenDuration(durationSec: number): string {
 export function formatSpokenRemaining(remainingSec: number): string {
   const wholeMinutes = Math.max(0, Math.ceil(remainingSec / 60));
   return `${formatSpokenDuration(wholeMinutes * 60)} left`;
+}
+
+/** "82:05". For the focus ring, where hours would not fit. */
+export function formatMinuteCountdown(durationSec: number): string {
+  const totalSec = Math.ceil(durationSec);
+  return `${Math.floor(totalSec / 60)}:${padTwoDigits(totalSec % 60)}`;
 }

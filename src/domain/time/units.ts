@@ -5,3 +5,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export function toIsoString(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
+
+export function toEpochSec(timeMs: number): number {
+  return Math.floor(timeMs / SECOND_MS);
+}

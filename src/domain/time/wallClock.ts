@@ -46,3 +46,11 @@ export function getLocalInstantMs(
     ) ?? earlierOffsetMs;
   return wallClockMs - offsetMs;
 }
+
+/** False where a clock change has shifted the instant away from `time`. */
+export function matchesTimeOfDay(timeMs: number, time: TimeOfDay): boolean {
+  const localTime = new Date(timeMs);
+  return (
+    localTime.getHours() === time.hour && localTime.getMinutes() === time.minute
+  );
+}

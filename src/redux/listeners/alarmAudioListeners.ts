@@ -10,26 +10,20 @@ import {SECOND_MS} from '../../domain/time/units';
 import type {AudioEngine, Cue} from '../../services/audioEngine/AudioEngine';
 import {
   selectAlarmAccess,
+  selectAlarmSource,
   selectAlertingAlarmIds,
   selectIsAlarmRinging,
+  selectNextRingMs,
   selectRingingAlarm,
 } from '../selectors/alarms';
 import {selectIsInForeground} from '../selectors/app';
-import {selectAvailableSources} from '../selectors/downloads';
-import {alarmSoundPreviewed} from '../slice/alarmsSlice';
-import {appBackgrounded} from '../slice/appSlice';
+import {alarmAnswered, alarmReportReceived} from '../slice/alarmsSlice';
+import {timeAdvanced} from '../slice/appSlice';
 import {playbackPreempted} from '../slice/playbackSlice';
-import {toastShown} from '../slice/toastSlice';
 import type {RootState} from '../store';
 import type {ListenerContext} from './ListenerContext';
 
-const PREVIEW_MS = 10 * SECOND_MS;
-const PREVIEW_FADE_IN_SEC = 0.5;
 const RINGING_FAILURE_MESSAGE = 'The alarm sound isn’t available right now.';
-const PREVIEW_FAILURE_MESSAGE = 'This sound couldn’t be played.';
-
-const selectSource = (state: RootState, soundId: string) =>
-  selectAvailableSources(state).get(soundId) ?? ALARM_TONE_SOURCE;
 
 const selectIsAlarmAudible = (state: RootState) =>
   selectIsAlarmRinging(state) || selectAlertingAlarmIds(state).length > 0;
@@ -73,7 +67,7 @@ export function startAlarmAudioListeners(
     if (hasRingingCue) {
       const playSource = (source: SoundSource) =>
         audioEngine.playCue('alarm', createRingingCue(alarm, source));
-      await playSource(selectSource(getState(), alarm.soundId)).catch(() =>
+      await playSource(selectAlarmSource(getState(), alarm.soundId)).catch(() =>
         playSource(ALARM_TONE_SOURCE),
       );
     }
@@ -91,39 +85,13 @@ export function startAlarmAudioListeners(
     }
   });
 
-  let isPreviewing = false;
-
-  async function setPreview(soundId: string | null) {
-    const wasPreviewing = isPreviewing;
-    isPreviewing = soundId !== null;
-    try {
-      if (soundId !== null) {
-        await audioEngine.playCue('preview', {
-          source: selectSource(getState(), soundId),
-          gain: getAlarmGain(soundId),
-          startMs: Date.now(),
-          fadeInSec: PREVIEW_FADE_IN_SEC,
-          endMs: Date.now() + PREVIEW_MS,
-        });
-      } else if (wasPreviewing) {
-        await audioEngine.stopCue('preview');
-      }
-    } catch {
-      dispatch(toastShown({message: PREVIEW_FAILURE_MESSAGE}));
-    }
-  }
-
   startListening({
-    actionCreator: alarmSoundPreviewed,
-    effect: ({payload: soundId}) => setPreview(soundId),
-  });
-  startListening({
-    matcher: isAnyOf(appBackgrounded, playbackPreempted),
-    effect: () => setPreview(null),
-  });
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectIsAlarmAudible(state) && !selectIsAlarmAudible(previousState),
+    predicate: (action, state, previousState) =>
+      (selectIsAlarmAudible(state) && !selectIsAlarmAudible(previousState)) ||
+      // An interruption stops the audio clock, so the alarm came due unnoticed.
+      (state.playback.status === 'interrupted' &&
+        isAnyOf(timeAdvanced, alarmAnswered, alarmReportReceived)(action) &&
+        selectNextRingMs(previousState) <= Date.now()),
     effect() {
       dispatch(playbackPreempted());
     },

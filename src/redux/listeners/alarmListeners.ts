@@ -2,6 +2,7 @@ import {createTimeline} from '../../domain/alarms/alarmTimeline';
 import type {AlarmResponse} from '../../domain/alarms/alarmTransitions';
 import type {Services} from '../../services/Services';
 import {
+  selectAlarmAccess,
   selectAlarms,
   selectAlarmSources,
   selectAlertingAlarmIds,
@@ -10,15 +11,22 @@ import {
 } from '../selectors/alarms';
 import {selectIsInForeground} from '../selectors/app';
 import {selectNotificationAccess} from '../selectors/notifications';
-import {alarmAnswered, alarmReportReceived} from '../slice/alarmsSlice';
+import {
+  alarmAnswered,
+  alarmReportReceived,
+  alarmSchedulingFailed,
+  alarmSchedulingRetried,
+  alarmsScheduled,
+} from '../slice/alarmsSlice';
 import {timeAdvanced} from '../slice/appSlice';
 import {notificationAnswered} from '../slice/notificationsSlice';
 import {startAlarmAudioListeners} from './alarmAudioListeners';
 import {startAlarmEditingListeners} from './alarmEditingListeners';
+import {startAlarmPreviewListeners} from './alarmPreviewListeners';
 import type {ListenerContext} from './ListenerContext';
 
 const SCHEDULE_FAILURE_MESSAGE =
-  'Your alarms couldn’t be set and may not ring. Switch one off and on to try again.';
+  'Your alarms couldn’t be set and may not ring. Try again in the Alarms tab.';
 const SOUND_FAILURE_MESSAGE =
   'An alarm’s sound couldn’t be prepared, so it will ring with Morning bells.';
 const WIDGET_FAILURE_MESSAGE =
@@ -42,6 +50,16 @@ function registerAlarmSync(
     }
   }
 
+  async function scheduleAlarms() {
+    try {
+      await scheduler.applyAlarms(selectEnabledAlarms(getState()));
+      dispatch(alarmsScheduled());
+    } catch (error) {
+      dispatch(alarmSchedulingFailed());
+      throw error;
+    }
+  }
+
   async function syncAlarms() {
     // The zone may have changed without a return to the foreground.
     systemMonitor.refreshTimeZone();
@@ -52,7 +70,7 @@ function registerAlarmSync(
       await receiveReport();
     } finally {
       // Whatever failed above, the alarms must be scheduled.
-      await scheduler.applyAlarms(selectEnabledAlarms(getState()));
+      await scheduleAlarms();
     }
     // `applyAlarms` silences the alert of an alarm on the ringing screen.
     if (selectAlertingAlarmIds(getState()).length > 0) {
@@ -89,11 +107,32 @@ export function startAlarmListeners(
 
   const requestAlarmSync = registerAlarmSync(context, services);
   alarmScheduler.subscribe(requestAlarmSync);
+  startListening({
+    actionCreator: alarmSchedulingRetried,
+    effect: requestAlarmSync,
+  });
   context.registerDeadline(selectNextTransitionMs);
   // The notification was silent, and a change of clock or zone delays the deadline's timer.
   services.notificationScheduler.setDeliveryListener(() => {
     dispatch(timeAdvanced());
     requestAlarmSync();
+  });
+
+  // In the foreground a notification is silent, so ringing must not wait for a report.
+  startListening({
+    actionCreator: timeAdvanced,
+    effect() {
+      const access = selectAlarmAccess(getState());
+      if (access?.path === 'notification' && selectIsInForeground(getState())) {
+        dispatch(
+          alarmReportReceived({
+            access,
+            report: {type: 'alerts', alertingAlarmIds: [], responses: []},
+            isInForeground: true,
+          }),
+        );
+      }
+    },
   });
 
   startListening({
@@ -128,4 +167,5 @@ export function startAlarmListeners(
 
   startAlarmEditingListeners(context, alarmScheduler, requestAlarmSync);
   startAlarmAudioListeners(context, audioEngine);
+  startAlarmPreviewListeners(context, audioEngine);
 }

@@ -1,3 +1,4 @@
+import type {AccessStatus} from '../../domain/blocking/access';
 import {getBlockEndMs, type BlockSession} from '../../domain/blocking/block';
 import {getNextBoundaryMs} from '../../domain/time/timeWindow';
 import type {AppBlocker} from '../../services/appBlocker/AppBlocker';
@@ -31,16 +32,23 @@ const START_FAILURE_MESSAGE =
 function startBlockSync(context: ListenerContext, appBlocker: AppBlocker) {
   const {dispatch, getState} = context;
   let plannedWindows = selectBlock(getState())?.windows;
+  let reportedStatus: AccessStatus | null = null;
 
   async function readAccessStatus(isNewBlock: boolean) {
     // iOS keeps reporting `granted` after a revocation. A request finds out,
     // and shows no prompt while access holds.
+    const isIos = appBlocker.platform === 'ios';
     const status = await (
-      isNewBlock && appBlocker.platform === 'ios'
+      isNewBlock && isIos
         ? appBlocker.requestAccess()
         : appBlocker.getAccessStatus()
-    ).catch(() => 'denied' as const);
-    dispatch(accessStatusRead(status));
+    ).catch(() => null);
+    // Access can also return in Settings, and the earlier tokens do not.
+    if (isIos && reportedStatus === 'denied' && status === 'granted') {
+      dispatch(selectionVoided());
+    }
+    reportedStatus = status ?? reportedStatus;
+    dispatch(accessStatusRead(status ?? 'denied'));
     return status;
   }
 
@@ -48,7 +56,7 @@ function startBlockSync(context: ListenerContext, appBlocker: AppBlocker) {
     const status = await readAccessStatus(!block.isConfirmed);
     const isPlanOutdated = block.windows !== plannedWindows;
     plannedWindows = block.windows;
-    if (status !== 'granted' || block.isSelectionVoid) {
+    if (status !== 'granted' || selectBlock(getState())?.isSelectionVoid) {
       // A current plan stays, because it takes effect again when access returns.
       if (isPlanOutdated) {
         await appBlocker.endBlock();

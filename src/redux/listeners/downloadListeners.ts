@@ -3,10 +3,7 @@ import routes from '../../constants/routes';
 import {isInProgress} from '../../domain/downloads/download';
 import {getSound, type Sound} from '../../domain/library/catalog';
 import {createSerialTask} from '../../services/createSerialTask';
-import type {
-  FileStorage,
-  StoredFile,
-} from '../../services/fileStorage/FileStorage';
+import type {FileStorage} from '../../services/fileStorage/FileStorage';
 import type {NetworkMonitor} from '../../services/networkMonitor/NetworkMonitor';
 import type {SoundDownloader} from '../../services/soundDownloader/SoundDownloader';
 import {
@@ -23,25 +20,20 @@ import {
   downloadProgressed,
   downloadQueued,
   downloadsInterrupted,
-  downloadsRemoved,
   downloadStarted,
   networkChanged,
 } from '../slice/downloadsSlice';
-import {toastShown, type Toast} from '../slice/toastSlice';
+import {toastShown} from '../slice/toastSlice';
 import type {RootState} from '../store';
 import {REFUSAL_TOASTS} from '../thunks/downloads';
 import type {ListenerContext} from './ListenerContext';
+import {syncDownloadedFiles} from './syncDownloadedFiles';
 
 interface DownloadServices {
   fileStorage: FileStorage;
   networkMonitor: NetworkMonitor;
   soundDownloader: SoundDownloader;
 }
-
-const STORAGE_REFUSAL_TOAST: Toast = {
-  message: 'Not enough storage',
-  button: {label: 'Settings', route: routes.SETTINGS},
-};
 
 const INTERRUPTION_TOASTS = {
   ...REFUSAL_TOASTS,
@@ -54,41 +46,6 @@ function selectQueueInputs(state: RootState) {
     state.downloads.networkType,
     selectNetworkRefusal(state),
   ];
-}
-
-/** True for a downloaded file, and for the active download's file while it is written. */
-function selectIsFileInUse(state: RootState, {localPath}: StoredFile) {
-  const activeSoundId = selectFirstSoundIdInState(state, 'downloading');
-  return (
-    selectCompletedDownloads(state).some(
-      download => download.localPath === localPath,
-    ) ||
-    (!!activeSoundId && localPath.startsWith(getSound(activeSoundId).fileName))
-  );
-}
-
-/** Drops the records whose files are gone, and deletes the files without a record. */
-async function syncDownloadedFiles(
-  {dispatch, getState}: ListenerContext,
-  fileStorage: FileStorage,
-) {
-  // Read first: a download that completes during `listFiles` may not be listed.
-  const downloads = selectCompletedDownloads(getState());
-  const files = await fileStorage.listFiles();
-  const missingDownloads = downloads.filter(
-    ({localPath, sizeBytes}) =>
-      !files.some(
-        file => file.localPath === localPath && file.sizeBytes === sizeBytes,
-      ),
-  );
-  if (missingDownloads.length > 0) {
-    dispatch(downloadsRemoved(missingDownloads.map(({soundId}) => soundId)));
-  }
-  for (const file of files) {
-    if (!selectIsFileInUse(getState(), file)) {
-      await fileStorage.deleteFile(file.localPath);
-    }
-  }
 }
 
 /** Once `signal` aborts, the record belongs to whoever aborted, and is left alone. */
@@ -106,7 +63,12 @@ async function downloadSound(
     }
     if (freeSpaceBytes < sound.sizeBytes) {
       dispatch(downloadCancelled(sound.id));
-      dispatch(toastShown(STORAGE_REFUSAL_TOAST));
+      dispatch(
+        toastShown({
+          message: `Not enough storage for ${sound.title}`,
+          button: {label: 'Settings', route: routes.SETTINGS},
+        }),
+      );
       return;
     }
     const content = await soundDownloader.downloadFile(sound, {

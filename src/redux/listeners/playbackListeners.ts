@@ -1,5 +1,6 @@
 import {isInProgress} from '../../domain/downloads/download';
 import {getSound} from '../../domain/library/catalog';
+import {isSameItem} from '../../domain/playback/playbackItem';
 import {getTimerEndMs} from '../../domain/sleepTimer/sleepTimer';
 import {getNextBoundaryMs} from '../../domain/time/timeWindow';
 import type {
@@ -76,7 +77,8 @@ function reportDecodeFailure(soundId: string): AppThunk {
 function handleRemoteCommand(command: RemoteCommand): AppThunk {
   return (dispatch, getState) => {
     // Many headsets and cars send Play when they connect, even with no controls shown.
-    if (getState().playback.status === 'stopped') {
+    const {status} = getState().playback;
+    if (status === 'stopped' || (status === 'playing' && command === 'play')) {
       return;
     }
     if (command === 'play') {
@@ -121,13 +123,18 @@ function handleEngineEvent(event: AudioEngineEvent): AppThunk {
 function settlePendingSelection(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const {pendingSelection} = state.playback;
+    const {pendingSelection, selection} = state.playback;
     if (!pendingSelection) {
       return;
     }
-    const soundIds = pendingSelection.layers.map(({soundId}) => soundId);
+    // The Mixer may have changed the layers since the tap.
+    const nextSelection =
+      selection && isSameItem(selection.item, pendingSelection.item)
+        ? selection
+        : pendingSelection;
+    const soundIds = nextSelection.layers.map(({soundId}) => soundId);
     if (soundIds.some(soundId => selectAvailableSources(state).has(soundId))) {
-      dispatch(playbackStarted(pendingSelection));
+      dispatch(playbackStarted(nextSelection));
     } else if (
       !soundIds.some(soundId =>
         isInProgress(selectDownloadState(state, soundId)),

@@ -10,15 +10,22 @@ import {
   MAX_ALARM_REQUEST_COUNT,
 } from '../../domain/alarms/alarmNotifications';
 import {getNextTransitionMs} from '../../domain/alarms/alarmTransitions';
-import {getUpcomingAlarm} from '../../domain/alarms/occurrence';
+import {getNextRingMs} from '../../domain/alarms/occurrence';
 import {SOUNDS} from '../../domain/library/catalog';
+import {ALARM_TONE_SOURCE} from '../../domain/playback/soundSource';
+import {SECOND_MS} from '../../domain/time/units';
 import type {RootState} from '../store';
 import {selectNowMs, selectUses24HourClock} from './app';
 import {selectAvailableSources} from './downloads';
 import {selectNotificationPermission} from './notifications';
 
 export type AlarmProblem =
-  'notificationsDenied' | 'exactAlarm' | 'fullScreen' | 'notificationLimit';
+  | 'notificationsDenied'
+  | 'notificationsNotRequested'
+  | 'exactAlarm'
+  | 'schedulingFailed'
+  | 'fullScreen'
+  | 'notificationLimit';
 
 export const selectAlarms = (state: RootState) => state.alarms.alarms;
 export const selectAlarmAccess = (state: RootState) => state.alarms.access;
@@ -39,7 +46,7 @@ export const selectEnabledAlarms = createSelector([selectAlarms], alarms =>
 );
 
 /** The alarm that started first comes first. */
-export const selectRingingAlarms = createSelector(
+const selectRingingAlarms = createSelector(
   [selectAlarms, selectAlarmAccess],
   (alarms, access) =>
     (access ? alarms : [])
@@ -57,13 +64,24 @@ export const selectNextTransitionMs = createSelector(
   getNextTransitionMs,
 );
 
+/** The first ring after the store's time, so it can be in the past. Infinity without one. */
+export const selectNextRingMs = createSelector(
+  [selectEnabledAlarms, selectNowMs],
+  (alarms, nowMs) =>
+    Math.min(
+      ...alarms.map(
+        alarm =>
+          getNextRingMs(alarm, Math.max(nowMs, alarm.armedAtSec * SECOND_MS)) ??
+          Infinity,
+      ),
+    ),
+);
+
 /** The next alarm, if it rings as a notification: playback in the background would drown it out. */
 export const selectNotifiedAlarmTimeMs = createSelector(
-  [selectEnabledAlarms, selectAlarmAccess, selectNowMs],
-  (alarms, access, nowMs) =>
-    access?.path === 'notification'
-      ? (getUpcomingAlarm(alarms, nowMs)?.timeMs ?? null)
-      : null,
+  [selectNextRingMs, selectAlarmAccess],
+  (timeMs, access) =>
+    access?.path === 'notification' && timeMs !== Infinity ? timeMs : null,
 );
 
 /** The label, or the time of an alarm without one. Includes alarms that are off. */
@@ -96,22 +114,29 @@ export const selectAlarmSources = createSelector(
 
 /** The most serious reason why an alarm may not ring as it should. */
 export function selectAlarmProblem(state: RootState): AlarmProblem | null {
-  if (selectNotificationPermission(state) === 'denied') {
+  const permission = selectNotificationPermission(state);
+  if (permission === 'denied') {
     return 'notificationsDenied';
   }
-  const access = selectAlarmAccess(state);
-  if (!access) {
-    return null;
+  if (permission === 'notDetermined' && selectEnabledAlarms(state).length > 0) {
+    return 'notificationsNotRequested';
   }
-  if (!access.canScheduleExactly) {
+  const access = selectAlarmAccess(state);
+  if (access?.canScheduleExactly === false) {
     return 'exactAlarm';
   }
-  if (!access.canUseFullScreen) {
+  if (state.alarms.hasSchedulingFailed) {
+    return 'schedulingFailed';
+  }
+  if (access?.canUseFullScreen === false) {
     return 'fullScreen';
   }
   // Reached when AlarmKit, which has no such limit, is turned off later.
-  return access.path === 'notification' &&
+  return access?.path === 'notification' &&
     countRequests(selectEnabledAlarms(state)) > MAX_ALARM_REQUEST_COUNT
     ? 'notificationLimit'
     : null;
 }
+
+export const selectAlarmSource = (state: RootState, soundId: string) =>
+  selectAvailableSources(state).get(soundId) ?? ALARM_TONE_SOURCE;

@@ -69,3 +69,13 @@ export const selectAvailableSources = createSelector(
     return new Map(sources.map(source => [source.soundId, source]));
   },
 );
+
+export function selectMissingSoundIds(
+  state: RootState,
+  layers: {soundId: string}[],
+): string[] {
+  const sources = selectAvailableSources(state);
+  return layers
+    .map(({soundId}) => soundId)
+    .filter(soundId => !sources.has(soundId));
+}

@@ -42,7 +42,7 @@ export const selectNowPlaying = createSelector(
     },
 );
 
-export function selectIsWaitingForFocus(state: RootState): boolean {
+function selectIsWaitingForFocus(state: RootState): boolean {
   const {status, focusWindows} = state.playback;
   return (
     status === 'playing' &&
@@ -86,7 +86,7 @@ const FIRST_LAUNCH_SOUND_IDS = BUNDLED_SOUNDS.map(({id}) => id);
 export const selectPlaybackPlan = createSelector(
   [
     (state: RootState) => state.playback,
-    (state: RootState) => state.settings.mixesWithOthers,
+    (state: RootState) => state.settings.allowsOtherAudio,
     selectAvailableSources,
     selectSleepTimer,
     selectNotifiedAlarmTimeMs,
@@ -94,7 +94,7 @@ export const selectPlaybackPlan = createSelector(
   ],
   (
     playback,
-    mixesWithOthers,
+    allowsOtherAudio,
     sources,
     sleepTimer,
     alarmTimeMs,
@@ -127,7 +127,7 @@ export const selectPlaybackPlan = createSelector(
       sleepTimer,
       audibleWindows: playback.focusWindows,
       alarmTimeMs,
-      mixesWithOthers,
+      allowsOtherAudio,
       nowPlaying,
     };
   },

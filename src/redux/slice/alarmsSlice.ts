@@ -18,7 +18,7 @@ import {
   disableAlarm,
   type AlarmResponse,
 } from '../../domain/alarms/alarmTransitions';
-import {SECOND_MS} from '../../domain/time/units';
+import {toEpochSec} from '../../domain/time/units';
 import type {AlarmSettingsPage} from '../../services/alarmScheduler/AlarmScheduler';
 import {downloadsRemoved} from './downloadsSlice';
 
@@ -32,6 +32,7 @@ interface AlarmsState extends v.InferOutput<typeof storedAlarmsSchema> {
   access: AlarmAccess | null;
   /** Alarms whose AlarmKit alert is sounding. */
   alertingAlarmIds: string[];
+  hasSchedulingFailed: boolean;
 }
 
 const initialState: AlarmsState = {
@@ -39,6 +40,7 @@ const initialState: AlarmsState = {
   isWidgetHintDismissed: false,
   access: null,
   alertingAlarmIds: [],
+  hasSchedulingFailed: false,
 };
 
 interface SavedAlarm {
@@ -56,7 +58,7 @@ interface ReceivedReport {
 type WithTime<Payload> = PayloadAction<Payload & {atSec: number}>;
 
 function addTime<Payload>(payload: Payload) {
-  return {payload: {...payload, atSec: Math.floor(Date.now() / SECOND_MS)}};
+  return {payload: {...payload, atSec: toEpochSec(Date.now())}};
 }
 
 /** Assigns in place, so that an unchanged alarm keeps its reference. */
@@ -138,6 +140,13 @@ const alarmsSlice = createSlice({
         }
       },
     },
+    alarmsScheduled(state) {
+      state.hasSchedulingFailed = false;
+    },
+    alarmSchedulingFailed(state) {
+      state.hasSchedulingFailed = true;
+    },
+    alarmSchedulingRetried() {},
     widgetHintDismissed(state) {
       state.isWidgetHintDismissed = true;
     },
@@ -159,6 +168,9 @@ export const {
   alarmDeletionUndone,
   alarmAnswered,
   alarmReportReceived,
+  alarmsScheduled,
+  alarmSchedulingFailed,
+  alarmSchedulingRetried,
   widgetHintDismissed,
 } = alarmsSlice.actions;
 export default alarmsSlice.reducer;

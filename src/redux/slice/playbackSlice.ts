@@ -155,9 +155,11 @@ const playbackSlice = createSlice({
       }
       state.volumeDrag = null;
     },
-    layerAdded({selection}, {payload: soundId}: PayloadAction<string>) {
+    layerAdded(state, {payload: soundId}: PayloadAction<string>) {
+      const {selection} = state;
       if (selection && getLayerRefusal(selection.layers, soundId) === null) {
         selection.layers.push({soundId, volume: ADDED_LAYER_VOLUME});
+        state.pendingSelection = null;
       }
     },
     layerRemoved({selection}, {payload: soundId}: PayloadAction<string>) {
@@ -183,10 +185,15 @@ const playbackSlice = createSlice({
       })
       .addCase(mixCreated, (state, {payload: mix}) => {
         if (v.is(mixSchema, mix)) {
+          const isPending = isSameItem(
+            state.pendingSelection?.item ?? null,
+            state.selection?.item ?? null,
+          );
           state.selection = {
             item: {type: 'mix', id: mix.id},
             layers: mix.layers,
           };
+          state.pendingSelection = isPending ? state.selection : null;
         }
       })
       .addCase(mixDeleted, (state, {payload: id}) => {

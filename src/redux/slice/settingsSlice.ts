@@ -9,7 +9,7 @@ export const storedSettingsSchema = v.object({
   viewMode: v.picklist(['list', 'tile']),
   expandedCategories: v.array(v.picklist(LIBRARY_CATEGORIES)),
   cellularDownloads: v.boolean(),
-  mixesWithOthers: v.boolean(),
+  allowsOtherAudio: v.boolean(),
 });
 type SettingsState = v.InferOutput<typeof storedSettingsSchema>;
 export type ViewMode = SettingsState['viewMode'];
@@ -18,7 +18,7 @@ const initialState: SettingsState = {
   viewMode: 'list',
   expandedCategories: [...LIBRARY_CATEGORIES],
   cellularDownloads: false,
-  mixesWithOthers: false,
+  allowsOtherAudio: false,
 };
 
 const settingsSlice = createSlice({
@@ -45,8 +45,8 @@ const settingsSlice = createSlice({
     cellularDownloadsChanged(state, {payload}: PayloadAction<boolean>) {
       state.cellularDownloads = payload;
     },
-    mixesWithOthersChanged(state, {payload}: PayloadAction<boolean>) {
-      state.mixesWithOthers = payload;
+    allowsOtherAudioChanged(state, {payload}: PayloadAction<boolean>) {
+      state.allowsOtherAudio = payload;
     },
   },
 });
@@ -57,6 +57,6 @@ export const {
   allCategoriesExpanded,
   allCategoriesCollapsed,
   cellularDownloadsChanged,
-  mixesWithOthersChanged,
+  allowsOtherAudioChanged,
 } = settingsSlice.actions;
 export default settingsSlice.reducer;

@@ -16,7 +16,7 @@ import {
   voidSelectionReplaced,
 } from '../slice/focusSlice';
 import type {AppThunk} from '../store';
-import {dispatchAtCurrentTime} from './pomodoro';
+import {dispatchAtCurrentTime} from './time';
 
 export function lockIn(): AppThunk {
   return (dispatch, getState) => {

@@ -1,18 +1,14 @@
-import routes from '../../constants/routes';
 import {getSound} from '../../domain/library/catalog';
-import {
-  ADDED_LAYER_VOLUME,
-  getLayerRefusal,
-  type MixLayer,
-} from '../../domain/mixes/mix';
+import {ADDED_LAYER_VOLUME, getLayerRefusal} from '../../domain/mixes/mix';
 import {
   createSelection,
+  isSameItem,
   type PlaybackItem,
   type PlaybackSelection,
 } from '../../domain/playback/playbackItem';
 import type {TimeWindow} from '../../domain/time/timeWindow';
 import {
-  selectAvailableSources,
+  selectMissingSoundIds,
   selectNetworkRefusal,
 } from '../selectors/downloads';
 import {selectMixes} from '../selectors/mixes';
@@ -31,15 +27,8 @@ import {
   playbackStarted,
 } from '../slice/playbackSlice';
 import {toastShown} from '../slice/toastSlice';
-import type {AppThunk, RootState} from '../store';
-import {requestDownloads} from './downloads';
-
-function listMissingSoundIds(state: RootState, layers: MixLayer[]): string[] {
-  const sources = selectAvailableSources(state);
-  return layers
-    .map(({soundId}) => soundId)
-    .filter(soundId => !sources.has(soundId));
-}
+import type {AppThunk} from '../store';
+import {REFUSAL_TOASTS, requestDownloads} from './downloads';
 
 /** For layers that join playback once downloaded. Names them if they cannot be. */
 function downloadOrSkipLayers(soundIds: string[]): AppThunk {
@@ -54,8 +43,8 @@ function downloadOrSkipLayers(soundIds: string[]): AppThunk {
     } else if (refusal === 'cellular') {
       dispatch(
         toastShown({
-          message: `${notice} Wi-Fi only — change in Settings`,
-          button: {label: 'Settings', route: routes.SETTINGS},
+          ...REFUSAL_TOASTS.cellular,
+          message: `${notice} ${REFUSAL_TOASTS.cellular.message}`,
         }),
       );
     } else {
@@ -68,7 +57,7 @@ function playSelection(selection: PlaybackSelection): AppThunk {
   return (dispatch, getState) => {
     // Clears a sleep timer that ran out while JavaScript was suspended.
     dispatch(timeAdvanced());
-    const missingSoundIds = listMissingSoundIds(getState(), selection.layers);
+    const missingSoundIds = selectMissingSoundIds(getState(), selection.layers);
     if (missingSoundIds.length < selection.layers.length) {
       dispatch(playbackStarted(selection));
       dispatch(downloadOrSkipLayers(missingSoundIds));
@@ -118,11 +107,15 @@ export function playFocusSound(
 ): AppThunk {
   return (dispatch, getState) => {
     dispatch(timeAdvanced());
-    const selection = createSelection(item, selectMixes(getState()));
+    const draft = selectSelection(getState());
+    const selection =
+      draft && isSameItem(draft.item, item)
+        ? draft
+        : createSelection(item, selectMixes(getState()));
     if (!selection) {
       return;
     }
-    const missingSoundIds = listMissingSoundIds(getState(), selection.layers);
+    const missingSoundIds = selectMissingSoundIds(getState(), selection.layers);
     if (missingSoundIds.length < selection.layers.length) {
       dispatch(focusSoundStarted({selection, windows}));
     }
@@ -170,9 +163,7 @@ export function addLayer(soundId: string): AppThunk {
     dispatch(layerAdded(soundId));
     if (getState().playback.status === 'playing') {
       dispatch(
-        downloadOrSkipLayers(
-          selectAvailableSources(getState()).has(soundId) ? [] : [soundId],
-        ),
+        downloadOrSkipLayers(selectMissingSoundIds(getState(), [{soundId}])),
       );
     } else {
       dispatch(resumePlayback());

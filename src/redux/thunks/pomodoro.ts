@@ -1,11 +1,9 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
 import {
   createSelection,
   type PlaybackItem,
 } from '../../domain/playback/playbackItem';
-import {selectAvailableSources} from '../selectors/downloads';
+import {selectMissingSoundIds} from '../selectors/downloads';
 import {selectMixes} from '../selectors/mixes';
-import {timeAdvanced} from '../slice/appSlice';
 import {
   focusItemChosen,
   phaseSkipped,
@@ -16,15 +14,7 @@ import {
 } from '../slice/focusSlice';
 import type {AppThunk} from '../store';
 import {requestDownloads} from './downloads';
-
-/** Advances the store's time first, so that selectors and the event agree on it. */
-export function dispatchAtCurrentTime(
-  createEvent: (time: {nowMs: number}) => UnknownAction,
-): AppThunk {
-  return dispatch => {
-    dispatch(createEvent(dispatch(timeAdvanced()).payload));
-  };
-}
+import {dispatchAtCurrentTime} from './time';
 
 export const startPomodoro = () => dispatchAtCurrentTime(sessionStarted);
 export const pausePomodoro = () => dispatchAtCurrentTime(sessionPaused);
@@ -37,9 +27,10 @@ export function chooseFocusItem(item: PlaybackItem | null): AppThunk {
   return (dispatch, getState) => {
     dispatch(focusItemChosen(item));
     const selection = item && createSelection(item, selectMixes(getState()));
-    const missingSoundIds = (selection?.layers ?? [])
-      .map(({soundId}) => soundId)
-      .filter(soundId => !selectAvailableSources(getState()).has(soundId));
+    const missingSoundIds = selectMissingSoundIds(
+      getState(),
+      selection?.layers ?? [],
+    );
     if (missingSoundIds.length > 0) {
       dispatch(requestDownloads(missingSoundIds));
     }

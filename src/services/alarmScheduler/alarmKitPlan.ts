@@ -11,6 +11,7 @@ import {
   getNextOccurrence,
 } from '../../domain/alarms/occurrence';
 import {SECOND_MS} from '../../domain/time/units';
+import {matchesTimeOfDay} from '../../domain/time/wallClock';
 import type {AlarmKitPlan, AlarmKitRequest} from '../../native/alarmKitFormats';
 
 type RequestTime = {key: string; fixedAtSec: number | null};
@@ -30,11 +31,9 @@ function getOccurrenceTime(alarm: Alarm, nowMs: number): RequestTime | null {
   if (timeMs === undefined) {
     return null;
   }
-  const localTime = new Date(timeMs);
   const isRelative =
     timeMs === getFirstOccurrence(alarm, nowMs).timeMs &&
-    localTime.getHours() === alarm.hour &&
-    localTime.getMinutes() === alarm.minute;
+    matchesTimeOfDay(timeMs, alarm);
   return {key: 'once', fixedAtSec: isRelative ? null : timeMs / SECOND_MS};
 }
 

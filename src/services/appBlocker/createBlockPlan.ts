@@ -1,5 +1,5 @@
 import {GENTLE_DELAY_SEC, type BlockSession} from '../../domain/blocking/block';
-import {SECOND_MS} from '../../domain/time/units';
+import {toEpochSec} from '../../domain/time/units';
 import type {
   BlockActivity,
   BlockPlan,
@@ -18,10 +18,6 @@ const SHIELD_SUBTITLES: Record<BlockSession['intensity'], string> = {
   firm: 'Blocked until {time}. To end the block early, open White Noise Focus.',
   locked: 'You locked in until {time}. It opens again then.',
 };
-
-function toSeconds(timeMs: number): number {
-  return Math.floor(timeMs / SECOND_MS);
-}
 
 function createText({intensity, mode}: BlockSession): BlockText {
   return {
@@ -77,11 +73,11 @@ export function createBlockPlan(
   block: BlockSession,
   nowMs: number,
 ): BlockPlan | null {
-  const nowSec = toSeconds(nowMs);
+  const nowSec = toEpochSec(nowMs);
   const windows = block.windows
     .map(({startMs, endMs}) => ({
-      startSec: toSeconds(startMs),
-      endSec: toSeconds(endMs),
+      startSec: toEpochSec(startMs),
+      endSec: toEpochSec(endMs),
     }))
     .filter(({startSec, endSec}) => endSec > Math.max(startSec, nowSec));
   if (windows.length === 0) {

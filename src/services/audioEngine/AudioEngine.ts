@@ -23,7 +23,7 @@ export interface PlaybackPlan {
   audibleWindows: TimeWindow[] | null;
   /** When an alarm will ring that cannot interrupt playback by itself. */
   alarmTimeMs: number | null;
-  mixesWithOthers: boolean;
+  allowsOtherAudio: boolean;
   nowPlaying: {title: string; artworkId: string} | null;
 }
 

@@ -26,7 +26,7 @@ const EMPTY_PLAN: PlaybackPlan = {
   sleepTimer: null,
   audibleWindows: null,
   alarmTimeMs: null,
-  mixesWithOthers: false,
+  allowsOtherAudio: false,
   nowPlaying: null,
 };
 
@@ -45,7 +45,12 @@ export class GraphAudioEngine implements AudioEngine {
   private readonly reconcile = createSerialTask(async () => {
     await this.reconcileStream();
     await this.reconcileSession();
-    await this.reconcileMediaControls();
+    await this.reconcileMediaControls().catch(error => {
+      // A rejection would end the cue. The next run repeats the call.
+      if (!this.cues.has('alarm')) {
+        throw error;
+      }
+    });
   });
 
   constructor(private readonly output: AudioOutput) {
@@ -172,12 +177,12 @@ export class GraphAudioEngine implements AudioEngine {
   }
 
   private getSessionMode(): SessionMode {
-    const {status, mixesWithOthers} = this.plan;
+    const {status, allowsOtherAudio} = this.plan;
     if (this.cues.has('alarm')) {
       return 'exclusive';
     }
     if (status === 'playing') {
-      return mixesWithOthers ? 'mixing' : 'exclusive';
+      return allowsOtherAudio ? 'mixing' : 'exclusive';
     }
     if (this.cues.size > 0) {
       return 'mixing';

@@ -7,7 +7,7 @@ import {
 const CONTROLS = {title: 'Rain', artworkId: 'rain', isPlaying: true};
 
 function createOutput(platform: 'ios' | 'android') {
-  const handlers = new Map<string, (payload?: object) => void>();
+  const handlers = new Map<string, (payload?: unknown) => void>();
   const addHandler = (name: string, handler: () => void) =>
     handlers.set(name, handler);
   const audioApi = {
@@ -33,6 +33,7 @@ function createOutput(platform: 'ios' | 'android') {
   };
   const audioRoute = {
     setObserving: jest.fn(),
+    onCallChange: (handler: () => void) => addHandler('callChange', handler),
     onBecomingNoisy: (handler: () => void) =>
       addHandler('becomingNoisy', handler),
   };
@@ -177,5 +178,22 @@ test.each([
     handlers.get(name)?.(payload);
 
     expect(listener.mock.calls).toEqual([[expectedEvent]]);
+  },
+);
+
+test.each([
+  ['mixing', [[{type: 'interruptionBegan'}]]],
+  ['exclusive', []],
+] as const)(
+  'a call on Android is reported from the audio mode only if needed: %s',
+  async (mode, expectedCalls) => {
+    const {output, handlers} = createOutput('android');
+    const listener = jest.fn();
+    output.subscribe(listener);
+    await output.setSessionMode(mode);
+
+    handlers.get('callChange')?.(true);
+
+    expect(listener.mock.calls).toEqual(expectedCalls);
   },
 );

@@ -48,6 +48,7 @@ export function createPhoneAudioOutput({
   } = audioApi;
   const isAndroid = audioRoute !== null;
   let suspendedContext: AudioApi.AudioContext | null = null;
+  let sessionMode: SessionMode = 'inactive';
   let areControlsShown = false;
 
   async function openStream(): Promise<AudioStream> {
@@ -78,6 +79,7 @@ export function createPhoneAudioOutput({
   }
 
   async function setSessionMode(mode: SessionMode) {
+    sessionMode = mode;
     const isActive = mode !== 'inactive';
     if (isActive) {
       AudioManager.setAudioSessionOptions({
@@ -147,6 +149,16 @@ export function createPhoneAudioOutput({
       listener({type: 'headphonesDisconnected'}),
     );
 
+    // A mixing session holds no audio focus, whose loss would report the call.
+    audioRoute?.onCallChange(isInCall => {
+      if (sessionMode === 'mixing') {
+        listener(
+          isInCall
+            ? {type: 'interruptionBegan'}
+            : {type: 'interruptionEnded', mayResume: true},
+        );
+      }
+    });
     notification.addEventListener('playbackNotificationPlay', () =>
       listener({type: 'remoteCommand', command: 'play'}),
     );

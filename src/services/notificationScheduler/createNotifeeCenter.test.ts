@@ -45,7 +45,10 @@ function setSettings(
   } as Notifee.NotificationSettings);
 }
 
-async function schedule(OS: 'ios' | 'android', request: NotificationRequest) {
+async function scheduleRequest(
+  OS: 'ios' | 'android',
+  request: NotificationRequest,
+) {
   const center = createCenter(OS);
   await center.scheduleNotification(request);
   const [notification, trigger] =
@@ -60,7 +63,7 @@ beforeEach(() => {
 });
 
 test('an alarm is time-sensitive, has its sound and is silent in the foreground', async () => {
-  const {notification} = await schedule('ios', ALARM);
+  const {notification} = await scheduleRequest('ios', ALARM);
   expect(notification.ios).toMatchObject({
     categoryId: 'alarm',
     sound: 'alarm-rain.wav',
@@ -73,7 +76,7 @@ test.each(['2027-03-15T12:00', '2027-03-27T12:00'])(
   'a weekly trigger made on %s keeps a time that daylight saving skips once',
   async now => {
     jest.setSystemTime(new Date(now));
-    const {trigger} = await schedule('ios', ALARM);
+    const {trigger} = await scheduleRequest('ios', ALARM);
     expect(trigger).toMatchObject({
       repeatFrequency: library.RepeatFrequency.WEEKLY,
       timestamp: Date.parse('2027-04-04T02:30+02:00'),
@@ -85,7 +88,7 @@ test.each([
   ['ios', 'Tea & <toast>'],
   ['android', 'Tea &amp; &lt;toast&gt;'],
 ] as const)('text stays text on %s', async (OS, expectedTitle) => {
-  const {notification} = await schedule(OS, PHASE_END);
+  const {notification} = await scheduleRequest(OS, PHASE_END);
   expect(notification.title).toBe(expectedTitle);
 });
 
@@ -97,19 +100,19 @@ test.each([
   [AndroidNotificationSetting.DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
 ])('exact-alarm setting %i gives alarm type %i', async (setting, type) => {
   setSettings(AuthorizationStatus.AUTHORIZED, setting);
-  const {trigger} = await schedule('android', PHASE_END);
+  const {trigger} = await scheduleRequest('android', PHASE_END);
   expect(trigger.alarmManager).toEqual({type});
 });
 
 test('a pending request reads back unchanged', async () => {
-  const {center} = await schedule('ios', ALARM);
+  const {center} = await scheduleRequest('ios', ALARM);
   expect(await center.listPending()).toEqual([
     {request: ALARM, isStale: false},
   ]);
 });
 
 test('a one-time request is stale in another time zone', async () => {
-  const {center} = await schedule('ios', PHASE_END);
+  const {center} = await scheduleRequest('ios', PHASE_END);
   setTimeZone('Europe/London');
   expect(await center.listPending()).toMatchObject([{isStale: true}]);
 });
@@ -126,7 +129,7 @@ test.each([
 });
 
 test('a background action waits for the listener', async () => {
-  const {center, notification} = await schedule('ios', ALARM);
+  const {center, notification} = await scheduleRequest('ios', ALARM);
   const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall!;
   const handling = handleEvent({
     type: EventType.ACTION_PRESS,
@@ -141,7 +144,7 @@ test('a background action waits for the listener', async () => {
 });
 
 test('Android removes a notification that is delivered in the foreground', async () => {
-  const {notification} = await schedule('android', PHASE_END);
+  const {notification} = await scheduleRequest('android', PHASE_END);
   const [handleEvent] = notifee.onForegroundEvent.mock.lastCall!;
   handleEvent({type: EventType.DELIVERED, detail: {notification}});
   expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith('phase.0');

@@ -6,6 +6,7 @@ import {
   type NotificationTrigger,
 } from '../../domain/notifications/notification';
 import {getTriggerTimeMs} from '../../domain/notifications/triggerTime';
+import {matchesTimeOfDay} from '../../domain/time/wallClock';
 
 export const ALARM_CATEGORY: Notifee.IOSNotificationCategory = {
   id: 'alarm',
@@ -108,9 +109,7 @@ export function getNotifeeTimestamp(
   }
   // iOS ignores the week, so a later one avoids that check too.
   const timeMs = getTriggerTimeMs(trigger, getTriggerTimeMs(trigger, nowMs));
-  const localTime = new Date(timeMs);
-  const isShifted =
-    localTime.getHours() !== trigger.hour ||
-    localTime.getMinutes() !== trigger.minute;
-  return isShifted ? getTriggerTimeMs(trigger, timeMs) : timeMs;
+  return matchesTimeOfDay(timeMs, trigger)
+    ? timeMs
+    : getTriggerTimeMs(trigger, timeMs);
 }

@@ -21,7 +21,7 @@ const generatedFiles = runCodegen('ios', /(AppSpecs\.h|ModuleProviders\.mm)$/);
 const specHeader = generatedFiles.get('AppSpecs.h') ?? '';
 const providerSource = generatedFiles.get('RCTModuleProviders.mm') ?? '';
 
-function capture(source: string, pattern: RegExp): string {
+function getFirstCapture(source: string, pattern: RegExp): string {
   const text = pattern.exec(source)?.[1];
   if (text === undefined) {
     throw new Error(`The source does not match ${pattern}.`);
@@ -34,7 +34,7 @@ function captureAll(source: string, pattern: RegExp): string[] {
 }
 
 function readAdapter(moduleName: string) {
-  const className = capture(
+  const className = getFirstCapture(
     providerSource,
     new RegExp(`@"${moduleName}": @"(\\w+)"`),
   );
@@ -46,7 +46,10 @@ function readAdapter(moduleName: string) {
 
 /** The void methods between `heading` and its `@end`, each on one line. */
 function listMethods(source: string, heading: string): string[] {
-  const section = capture(source, new RegExp(`${heading}\\b([^]*?)@end`));
+  const section = getFirstCapture(
+    source,
+    new RegExp(`${heading}\\b([^]*?)@end`),
+  );
   return captureAll(section, /^[-+] \(void\)([^;{]+)/gm).map(method =>
     method.replace(/\s+/g, ' ').trim(),
   );
@@ -62,12 +65,15 @@ function describeObjectiveCMethod(method: string) {
 }
 
 function describeSwiftMethod(method: string) {
-  const parameters = capture(method, /public static func \w+\(([^{]*)\) \{/);
+  const parameters = getFirstCapture(
+    method,
+    /public static func \w+\(([^{]*)\) \{/,
+  );
   return {
-    selector: capture(method, /^@objc\(([\w:]+)\)/),
+    selector: getFirstCapture(method, /^@objc\(([\w:]+)\)/),
     parameterTypes: parameters
       .split(',')
-      .map(parameter => capture(parameter, /: (.+)/)),
+      .map(parameter => getFirstCapture(parameter, /: (.+)/)),
   };
 }
 
@@ -81,7 +87,7 @@ test('the checks cover each module that codegen generates for iOS', () => {
 test('the registered provider returns the C++ module', () => {
   const {className, adapter} = readAdapter(CPP_MODULE_NAME);
   expect(adapter).toContain(`${className} : NSObject <RCTModuleProvider>`);
-  expect(capture(adapter, /make_shared<facebook::react::(\w+)>/)).toBe(
+  expect(getFirstCapture(adapter, /make_shared<facebook::react::(\w+)>/)).toBe(
     CPP_MODULE_NAME,
   );
 });
@@ -91,21 +97,24 @@ describe.each(MODULES)('$moduleName', ({moduleName, service}) => {
   const specMethods = listMethods(specHeader, `@protocol ${moduleName}Spec`);
 
   test('is registered under its name', () => {
-    expect(capture(adapter, /moduleName\s+\{\s+return @"(\w+)";/)).toBe(
+    expect(getFirstCapture(adapter, /moduleName\s+\{\s+return @"(\w+)";/)).toBe(
       moduleName,
     );
   });
 
   test('adopts its generated protocol', () => {
     expect(
-      capture(adapter, new RegExp(`@interface ${className} : \\w+ <(\\w+)>`)),
+      getFirstCapture(
+        adapter,
+        new RegExp(`@interface ${className} : \\w+ <(\\w+)>`),
+      ),
     ).toBe(`${moduleName}Spec`);
   });
 
   test('returns its generated JSI class', () => {
-    expect(capture(adapter, /make_shared<facebook::react::(\w+)>/)).toBe(
-      `${moduleName}SpecJSI`,
-    );
+    expect(
+      getFirstCapture(adapter, /make_shared<facebook::react::(\w+)>/),
+    ).toBe(`${moduleName}SpecJSI`);
   });
 
   test('implements each generated method', () => {

@@ -117,3 +117,9 @@ test('each declaration that uses AlarmKit or its intents requires iOS 26', () =>
     .map(([name]) => name);
   expect(unguardedNames).toEqual([]);
 });
+
+test('automatic time is required for a Locked plan, and only then', () => {
+  expect(findTexts(getDeclaration('reconcileShields'), 'assignment')).toContain(
+    'store.dateAndTime.requireAutomaticDateAndTime = plan.intensity == .locked ? true : nil',
+  );
+});

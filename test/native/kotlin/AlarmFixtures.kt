@@ -1,3 +1,4 @@
+import {toEpochSec} from '../../../src/domain/time/units';
 import app.whitenoisefocus.domain.alarms.AlarmEntry
 import app.whitenoisefocus.domain.alarms.AlarmPlan
 import app.whitenoisefocus.domain.alarms.AlarmSchedule

@@ -1,3 +1,4 @@
+import {toEpochSec} from '../../../src/domain/time/units';
 import java.time.LocalDate
 
 private val NONE = emptyList<String>()

@@ -1,15 +1,13 @@
 import {useState} from 'react';
 import {Image, View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {getArtwork} from '../../../assets/getArtwork';
-import {durations} from '../../../theme';
+import {motion} from '../../../theme/motion';
 import styles from './styles';
 
 interface SceneImageProps {
   artworkId: string;
 }
-
-const SCENE_ENTRANCE = FadeIn.duration(durations.sceneMs);
 
 /** Fills its parent, and cross-fades when `artworkId` changes. */
 export default function SceneImage({artworkId}: SceneImageProps) {
@@ -25,7 +23,7 @@ export default function SceneImage({artworkId}: SceneImageProps) {
       {scenes.map(scene => (
         <Animated.View
           key={scene.key}
-          entering={scene.key > 0 ? SCENE_ENTRANCE : undefined}
+          entering={scene.key > 0 ? motion.crossFade : undefined}
           style={styles.fill}>
           <Image
             source={getArtwork(scene.artworkId).scene}

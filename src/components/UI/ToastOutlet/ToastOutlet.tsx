@@ -6,11 +6,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {FadeInDown} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectIsInForeground} from '../../../redux/selectors/app';
 import {toastDismissed, type Toast} from '../../../redux/slice/toastSlice';
-import {durations} from '../../../theme';
+import {motion} from '../../../theme/motion';
 import PillButton from '../PillButton';
 import Typography from '../Typography';
 import styles from './styles';
@@ -23,7 +23,6 @@ interface ToastOutletProps {
 
 const MESSAGE_TIMEOUT_MS = 5000;
 const BUTTON_TIMEOUT_MS = 10_000;
-const TOAST_ENTRANCE = FadeInDown.duration(durations.transitionMs);
 
 export default function ToastOutlet({sheetId, style}: ToastOutletProps) {
   const dispatch = useAppDispatch();
@@ -64,7 +63,7 @@ export default function ToastOutlet({sheetId, style}: ToastOutletProps) {
     <View style={[styles.outlet, style]}>
       <Animated.View
         key={toast.id}
-        entering={TOAST_ENTRANCE}
+        entering={motion.slideIn}
         style={[styles.toast, !button && styles.passive]}>
         <Typography variant="label" style={styles.message}>
           {toast.message}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {View, type ListRenderItemInfo} from 'react-native';
-import Animated, {LinearTransition} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import AlarmProblemBanner from '../../../components/Features/Alarms/AlarmProblemBanner';
 import AlarmRow from '../../../components/Features/Alarms/AlarmRow';
 import NextAlarmCard from '../../../components/Features/Alarms/NextAlarmCard';
@@ -15,10 +15,8 @@ import routes from '../../../constants/routes';
 import type {Alarm} from '../../../domain/alarms/alarm';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectSortedAlarms} from '../../../redux/selectors/alarms';
-import {durations} from '../../../theme';
+import {motion} from '../../../theme/motion';
 import styles from './styles';
-
-const ROW_TRANSITION = LinearTransition.duration(durations.transitionMs);
 
 function renderRow({item}: ListRenderItemInfo<Alarm>) {
   return <AlarmRow alarm={item} />;
@@ -46,7 +44,7 @@ export default function AlarmList() {
         renderItem={renderRow}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={motion.rowMove}
         ListHeaderComponent={
           <View style={styles.header}>
             <AlarmProblemBanner />

@@ -2,6 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {ScrollView} from 'react-native';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import EmptyState from '../../../components/UI/EmptyState';
+import PillButton from '../../../components/UI/PillButton';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {selectRingingAlarm} from '../../../redux/selectors/alarms';
+import {alarmAnswered} from '../../../redux/slice/alarmsSlice';
 import styles from './styles';
 
 const TEXTS = {
@@ -27,6 +31,8 @@ interface RecoveryProps {
 }
 
 export default function Recovery({reason, onRetry}: RecoveryProps) {
+  const dispatch = useAppDispatch();
+  const alarm = useAppSelector(selectRingingAlarm);
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={styles.content}>
@@ -35,6 +41,12 @@ export default function Recovery({reason, onRetry}: RecoveryProps) {
           {...TEXTS[reason]}
           button={{title: 'Try again', onPress: onRetry}}
         />
+        {alarm && (
+          <PillButton
+            title="Stop alarm"
+            onPress={() => dispatch(alarmAnswered(alarm.id, 'stop'))}
+          />
+        )}
       </ScrollView>
     </ScreenFrame>
   );

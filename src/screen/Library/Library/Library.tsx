@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import {useCallback, useState} from 'react';
 import {View, type ListRenderItemInfo} from 'react-native';
-import Animated, {LinearTransition} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import ItemOptionsSheet from '../../../components/Features/Library/ItemOptionsSheet';
 import LibraryListRow from '../../../components/Features/Library/LibraryListRow';
 import MiniPlayer from '../../../components/Features/Playback/MiniPlayer';
@@ -26,10 +26,8 @@ import {
   allCategoriesExpanded,
   viewModeChanged,
 } from '../../../redux/slice/settingsSlice';
-import {durations} from '../../../theme';
+import {motion} from '../../../theme/motion';
 import styles from './styles';
-
-const ROW_TRANSITION = LinearTransition.duration(durations.transitionMs);
 
 export default function Library() {
   const dispatch = useAppDispatch();
@@ -90,7 +88,7 @@ export default function Library() {
         initialNumToRender={isTileView ? 6 : 12}
         maxToRenderPerBatch={4}
         windowSize={7}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={motion.rowMove}
         style={styles.list}
         contentContainerStyle={styles.content}
       />

@@ -22,7 +22,11 @@ import IconButton from '../../../components/UI/IconButton';
 import PillButton from '../../../components/UI/PillButton';
 import Typography from '../../../components/UI/Typography';
 import type routes from '../../../constants/routes';
-import {getArtworkSoundId, MAX_LAYER_COUNT} from '../../../domain/mixes/mix';
+import {
+  getArtworkSoundId,
+  MAX_LAYER_COUNT,
+  MAX_LAYERS_NOTICE,
+} from '../../../domain/mixes/mix';
 import type {StackParamList} from '../../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
@@ -126,7 +130,7 @@ export default function Mixer({navigation, route}: MixerProps) {
         />
         {isFull && (
           <Typography variant="caption" color="textSecondary" isCentered>
-            {`Maximum ${MAX_LAYER_COUNT} layers`}
+            {MAX_LAYERS_NOTICE}
           </Typography>
         )}
       </ScrollView>

@@ -14,7 +14,7 @@ import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {selectCompletedDownloads} from '../../../redux/selectors/downloads';
 import {
   cellularDownloadsChanged,
-  mixesWithOthersChanged,
+  allowsOtherAudioChanged,
   viewModeChanged,
 } from '../../../redux/slice/settingsSlice';
 
@@ -42,8 +42,8 @@ export default function Settings() {
         </FormRow>
         <ToggleRow
           title="Play alongside other apps"
-          isOn={settings.mixesWithOthers}
-          onChange={isOn => dispatch(mixesWithOthersChanged(isOn))}
+          isOn={settings.allowsOtherAudio}
+          onChange={isOn => dispatch(allowsOtherAudioChanged(isOn))}
         />
       </RowGroup>
       <SettingsSection title="Downloads">

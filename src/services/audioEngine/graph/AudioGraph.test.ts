@@ -86,7 +86,7 @@ async function renderGraph({
     sleepTimer: null,
     audibleWindows: null,
     alarmTimeMs: null,
-    mixesWithOthers: false,
+    allowsOtherAudio: false,
     nowPlaying: null,
     ...plan,
   };

@@ -13,7 +13,7 @@ const NOTES: Record<AlarmPath, string> = {
   alarmKit:
     'Rings at your ringer volume, even in silent mode or a Focus. The full fade-in plays on the ringing screen: tap Open.',
   notification:
-    'The fade-in plays on the ringing screen. The notification sounds for 30 s at your phone’s volume, and silent mode mutes it.',
+    'The fade-in plays on the ringing screen, at media volume. The notification sounds for 30 s at ringer volume, and silent mode mutes it.',
 };
 
 /** What this phone can and cannot do when the alarm rings. */

@@ -5,7 +5,7 @@ import {
   CATEGORY_TITLES,
   type LibraryCategory,
 } from '../../../../domain/library/categories';
-import {formatCount} from '../../../../domain/time/format';
+import {formatCount} from '../../../../domain/text/formatCount';
 import {useAppDispatch} from '../../../../redux/hooks';
 import {categoryToggled} from '../../../../redux/slice/settingsSlice';
 import {durations} from '../../../../theme';

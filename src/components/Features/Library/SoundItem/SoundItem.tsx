@@ -41,7 +41,7 @@ function SoundItem({soundId, onOpenOptions}: SoundItemProps) {
   const {title} = sound;
   const item: PlaybackItem = {type: 'sound', id: soundId};
   const openOptions = () => onOpenOptions(item);
-  const download = () => dispatch(requestDownloads([soundId]));
+  const requestDownload = () => dispatch(requestDownloads([soundId]));
 
   function getStateAppearance(): {caption: string; accessory: ItemAccessory} {
     const caption = formatSoundCaption(sound);
@@ -61,7 +61,7 @@ function SoundItem({soundId, onOpenOptions}: SoundItemProps) {
         accessory: {
           label: `Download ${title}`,
           icon: CloudOff,
-          onPress: download,
+          onPress: requestDownload,
         },
       };
     }
@@ -72,7 +72,7 @@ function SoundItem({soundId, onOpenOptions}: SoundItemProps) {
           accessory: {
             label: `Download ${title}`,
             icon: CloudDownload,
-            onPress: download,
+            onPress: requestDownload,
           },
         };
       case 'queued':
@@ -102,7 +102,7 @@ function SoundItem({soundId, onOpenOptions}: SoundItemProps) {
             icon: RotateCw,
             text: 'Retry',
             color: 'destructive',
-            onPress: download,
+            onPress: requestDownload,
           },
         };
       case 'downloaded':

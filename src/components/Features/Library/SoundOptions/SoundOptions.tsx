@@ -4,11 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import routes from '../../../../constants/routes';
+import {formatAlarmWarning} from '../../../../domain/alarms/alarmFormat';
 import {isInProgress} from '../../../../domain/downloads/download';
-import {
-  formatAlarmWarning,
-  formatFileSize,
-} from '../../../../domain/downloads/format';
+import {formatFileSize} from '../../../../domain/downloads/format';
 import {formatSoundCaption} from '../../../../domain/library/captions';
 import {getSound} from '../../../../domain/library/catalog';
 import {getLayerRefusal} from '../../../../domain/mixes/mix';
@@ -51,7 +49,7 @@ export default function SoundOptions({soundId, onDone}: SoundOptionsProps) {
     navigation.navigate(routes.MIXER);
   }
 
-  function download() {
+  function requestDownload() {
     onDone();
     dispatch(requestDownloads([soundId]));
   }
@@ -92,7 +90,7 @@ export default function SoundOptions({soundId, onDone}: SoundOptionsProps) {
           <PillButton
             title="Download"
             icon={CloudDownload}
-            onPress={download}
+            onPress={requestDownload}
           />
         )}
       <PillButton

@@ -2,12 +2,8 @@ import {
   formatSoundCaption,
   OFFLINE_CAPTION,
 } from '../../../../domain/library/captions';
-import {
-  SOUND_CATEGORIES,
-  SOUNDS,
-  type Sound,
-} from '../../../../domain/library/catalog';
-import {CATEGORY_TITLES} from '../../../../domain/library/categories';
+import {type Sound} from '../../../../domain/library/catalog';
+import {createSoundSections} from '../../../../domain/library/categories';
 import {getLayerRefusal, type MixLayer} from '../../../../domain/mixes/mix';
 import {useAppSelector} from '../../../../redux/hooks';
 import {
@@ -41,9 +37,10 @@ export default function LayerPicker({layers, onChoose}: LayerPickerProps) {
     };
   }
 
-  const sections = SOUND_CATEGORIES.map(category => ({
-    title: CATEGORY_TITLES[category],
-    data: SOUNDS.filter(sound => sound.category === category).map(createChoice),
-  }));
-  return <ChoiceList sections={sections} onChoose={({id}) => onChoose(id)} />;
+  return (
+    <ChoiceList
+      sections={createSoundSections(createChoice)}
+      onChoose={({id}) => onChoose(id)}
+    />
+  );
 }

@@ -3,7 +3,8 @@ import {
   type PomodoroDurations,
 } from '../../../../domain/pomodoro/durations';
 import {getSessionDurationMs} from '../../../../domain/pomodoro/phases';
-import {formatCount, formatDuration} from '../../../../domain/time/format';
+import {formatCount} from '../../../../domain/text/formatCount';
+import {formatDuration} from '../../../../domain/time/format';
 import {SECOND_MS} from '../../../../domain/time/units';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import {

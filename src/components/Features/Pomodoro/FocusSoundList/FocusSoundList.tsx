@@ -5,8 +5,10 @@ import {
   formatMixCaption,
   OFFLINE_CAPTION,
 } from '../../../../domain/library/captions';
-import {SOUND_CATEGORIES, SOUNDS} from '../../../../domain/library/catalog';
-import {CATEGORY_TITLES} from '../../../../domain/library/categories';
+import {
+  CATEGORY_TITLES,
+  createSoundSections,
+} from '../../../../domain/library/categories';
 import {getArtworkSoundId} from '../../../../domain/mixes/mix';
 import {
   isSameItem,
@@ -46,21 +48,16 @@ export default function FocusSoundList({onChoose}: FocusSoundListProps) {
     caption: formatMixCaption(mix),
     artworkId: getArtworkSoundId(mix.layers),
   }));
-  const soundSections = SOUND_CATEGORIES.map(category => ({
-    title: CATEGORY_TITLES[category],
-    data: SOUNDS.filter(sound => sound.category === category).map(
-      ({id, title, bundled}) => {
-        const availableCaption = bundled ? 'Built in' : 'Downloaded';
-        return {
-          ...describeItem({type: 'sound', id}),
-          title,
-          caption: sources.has(id) ? availableCaption : missingCaption,
-          artworkId: id,
-          isDisabled: isOffline && !sources.has(id),
-        };
-      },
-    ),
-  }));
+  const soundSections = createSoundSections(({id, title, bundled}) => {
+    const availableCaption = bundled ? 'Built in' : 'Downloaded';
+    return {
+      ...describeItem({type: 'sound', id}),
+      title,
+      caption: sources.has(id) ? availableCaption : missingCaption,
+      artworkId: id,
+      isDisabled: isOffline && !sources.has(id),
+    };
+  });
 
   return (
     <ChoiceList

@@ -1,5 +1,8 @@
 import {PHASE_TITLES, type Phase} from '../../../../domain/pomodoro/phases';
-import {formatSpokenRemaining} from '../../../../domain/time/format';
+import {
+  formatMinuteCountdown,
+  formatSpokenRemaining,
+} from '../../../../domain/time/format';
 import {SECOND_MS} from '../../../../domain/time/units';
 import Typography from '../../../UI/Typography';
 import CycleDots from '../CycleDots';
@@ -15,12 +18,6 @@ interface PhaseRingProps {
 }
 
 const LARGE_TIME_MIN_DIAMETER = 260;
-
-/** "82:05". Hours would not fit inside the ring. */
-function formatMinuteCountdown(durationSec: number): string {
-  const totalSec = Math.ceil(durationSec);
-  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
-}
 
 export default function PhaseRing({
   phase,

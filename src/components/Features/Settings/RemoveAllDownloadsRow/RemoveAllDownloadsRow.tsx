@@ -1,6 +1,6 @@
 import {useState} from 'react';
+import {formatAlarmWarning} from '../../../../domain/alarms/alarmFormat';
 import {
-  formatAlarmWarning,
   formatFileSize,
   getTotalSizeBytes,
 } from '../../../../domain/downloads/format';

@@ -1,6 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
-import Animated, {FadeInDown} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {getTimerEndMs} from '../../../../domain/sleepTimer/sleepTimer';
 import {
   formatCountdown,
@@ -10,7 +10,7 @@ import {SECOND_MS} from '../../../../domain/time/units';
 import {useNow} from '../../../../hooks/useNow';
 import {useAppSelector} from '../../../../redux/hooks';
 import {selectSleepTimer} from '../../../../redux/selectors/playback';
-import {durations} from '../../../../theme';
+import {motion} from '../../../../theme/motion';
 import Sheet from '../../../Modals/Sheet';
 import PillButton from '../../../UI/PillButton';
 import SleepTimerForm from '../SleepTimerForm';
@@ -20,8 +20,6 @@ interface CountdownChipProps {
   endMs: number;
   onPress(): void;
 }
-
-const CHIP_ENTRANCE = FadeInDown.duration(durations.transitionMs);
 
 function CountdownChip({endMs, onPress}: CountdownChipProps) {
   const remainingSec = (endMs - useNow(SECOND_MS, endMs)) / SECOND_MS;
@@ -47,7 +45,7 @@ export default function SleepTimerChip() {
   return (
     <>
       {timer ? (
-        <Animated.View entering={CHIP_ENTRANCE}>
+        <Animated.View entering={motion.slideIn}>
           <CountdownChip endMs={getTimerEndMs(timer)} onPress={openSheet} />
         </Animated.View>
       ) : (
