@@ -84,6 +84,11 @@ export const SCENARIOS: Scenario[] = [
     act: tapInAlarms(),
   },
   {
+    name: 'alarms-notifications-not-requested',
+    ...withAlarms([MORNING_RUN], {notificationPermission: 'notDetermined'}),
+    act: tapInAlarms(),
+  },
+  {
     name: 'alarms-snoozed',
     ...THREE_ALARMS,
     time: MORNING,

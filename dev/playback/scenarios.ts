@@ -22,6 +22,12 @@ export const SCENARIOS: Scenario[] = [
     act: page => tapControl(page, 'Play'),
   },
   {
+    name: 'play-downloading',
+    storedState: {playback: createSoundPlayback('campfire')},
+    previewSettings: {serverMode: 'slow'},
+    act: page => tapControl(page, 'Play'),
+  },
+  {
     name: 'play-longest-title',
     storedState: {
       mixes: {mixes: [LONGEST_MIX]},

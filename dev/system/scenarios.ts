@@ -6,6 +6,18 @@ export const SCENARIOS: Scenario[] = [
     storedState: {mixes: {mixes: [{id: 'incomplete'}]}},
   },
   {
+    name: 'recovery-unreadable',
+    async act(page) {
+      await page.addInitScript(`
+        const getItem = Storage.prototype.getItem;
+        Storage.prototype.getItem = function (key) {
+          if (key === 'mixes') throw new Error('Cannot read "mixes"');
+          return getItem.call(this, key);
+        };`);
+      await page.reload();
+    },
+  },
+  {
     name: 'recovery-newer-version',
     async act(page) {
       await page.getByText('Pick a sound').waitFor();

@@ -22,6 +22,7 @@ import type {StackParamList} from './types';
 const Stack = createStackNavigator<StackParamList>();
 const Tab = createTabNavigator();
 
+// With Metro's inline requires, `getComponent` loads a screen at its first visit.
 function Tabs() {
   return (
     <Tab.Navigator>
@@ -32,17 +33,17 @@ function Tabs() {
       />
       <Tab.Screen
         name={routes.LIBRARY}
-        component={Library}
+        getComponent={() => Library}
         options={{icon: LayoutGrid}}
       />
       <Tab.Screen
         name={routes.FOCUS}
-        component={Focus}
+        getComponent={() => Focus}
         options={{icon: Timer}}
       />
       <Tab.Screen
         name={routes.ALARMS}
-        component={AlarmList}
+        getComponent={() => AlarmList}
         options={{icon: AlarmClock}}
       />
     </Tab.Navigator>
@@ -67,16 +68,19 @@ export default function RootStack() {
       <Stack.Screen name={routes.TABS} component={Tabs} />
       <Stack.Screen
         name={routes.MIXER}
-        component={Mixer}
+        getComponent={() => Mixer}
         options={editorOptions}
       />
       <Stack.Screen
         name={routes.ALARM_EDITOR}
-        component={AlarmEditor}
+        getComponent={() => AlarmEditor}
         options={editorOptions}
       />
-      <Stack.Screen name={routes.SETTINGS} component={Settings} />
-      <Stack.Screen name={routes.SOUND_CREDITS} component={SoundCredits} />
+      <Stack.Screen name={routes.SETTINGS} getComponent={() => Settings} />
+      <Stack.Screen
+        name={routes.SOUND_CREDITS}
+        getComponent={() => SoundCredits}
+      />
     </Stack.Navigator>
   );
 }

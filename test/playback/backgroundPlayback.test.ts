@@ -167,3 +167,16 @@ test('"Play alongside other apps" changes the session while playing', async () =
   expect(audio.sessionMode).toBe('mixing');
   expect(audio.getOutputGains()).toEqual(MIX_GAINS);
 });
+
+test('an hour of playback changes no state and writes nothing', async () => {
+  const {phone} = await playWithScreenLocked();
+  await phone.dispatch(sleepTimerStarted({durationMin: 480, fadeSec: 300}));
+  const storeListener = jest.fn();
+  phone.store.subscribe(storeListener);
+  phone.device.storage.writeCount = 0;
+
+  await phone.advanceTime(60 * 60_000);
+
+  expect(storeListener).not.toHaveBeenCalled();
+  expect(phone.device.storage.writeCount).toBe(0);
+});

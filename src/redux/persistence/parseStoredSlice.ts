@@ -18,13 +18,20 @@ const envelopeSchema = v.object({
   fields: v.record(v.string(), v.unknown()),
 });
 
-/** Closing truncated JSON recovers every record before the cut. */
+/** Closing truncated JSON recovers every record before the cut. Null if nothing is readable. */
+function parseDamagedJson(json: string): unknown {
+  try {
+    return JSON.parse(jsonrepair(json));
+  } catch {
+    return null;
+  }
+}
+
 function parseJson(json: string): {value: unknown; isDamaged: boolean} {
   try {
-    const repairedJson = jsonrepair(json);
-    return {value: JSON.parse(repairedJson), isDamaged: repairedJson !== json};
+    return {value: JSON.parse(json), isDamaged: false};
   } catch {
-    return {value: null, isDamaged: true};
+    return {value: parseDamagedJson(json), isDamaged: true};
   }
 }
 

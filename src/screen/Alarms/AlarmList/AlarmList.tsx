@@ -42,8 +42,9 @@ export default function AlarmList() {
       <Animated.FlatList
         data={alarms}
         renderItem={renderRow}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        initialNumToRender={4}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         itemLayoutAnimation={motion.rowMove}
         ListHeaderComponent={
           <View style={styles.header}>
