@@ -1,4 +1,3 @@
-import {toEpochSec} from '../../../src/domain/time/units';
 import app.whitenoisefocus.domain.alarms.AlarmEntry
 import app.whitenoisefocus.domain.alarms.AlarmPlan
 import app.whitenoisefocus.domain.alarms.AlarmSchedule

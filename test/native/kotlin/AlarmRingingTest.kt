@@ -1,4 +1,3 @@
-import {toEpochSec} from '../../../src/domain/time/units';
 import java.time.LocalDate
 
 private val NONE = emptyList<String>()
