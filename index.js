@@ -30,15 +30,14 @@ import {createNotificationScheduler} from './src/services/notificationScheduler/
 import {createSoundDownloader} from './src/services/soundDownloader/createSoundDownloader';
 import {createSystemMonitor} from './src/services/systemMonitor/createSystemMonitor';
 
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 const storagePath =
-  Platform.OS === 'ios'
-    ? RNFS.LibraryDirectoryPath
-    : RNFS.DocumentDirectoryPath;
+  platform === 'ios' ? RNFS.LibraryDirectoryPath : RNFS.DocumentDirectoryPath;
 const fileStorage = createFileStorage(RNFS, `${storagePath}/DownloadedSounds`);
 const audioEngine = new GraphAudioEngine(
   createPhoneAudioOutput({
     audioApi: AudioApi,
-    audioRoute: NativeAudioRouteAndroid,
+    audioRoute: NativeAudioRouteAndroid ?? null,
     resolveAssetSource: Image.resolveAssetSource,
     getFileUri: localPath => fileStorage.getFileUri(localPath),
   }),
@@ -59,7 +58,7 @@ const store = launchStore({
     audioEngine,
     notificationScheduler,
   }),
-  appBlocker: createAppBlocker(NativeAppBlocker, Platform.OS),
+  appBlocker: createAppBlocker(NativeAppBlocker, platform),
   // Only the default instance is excluded from iCloud backups.
   keyValueStorage: AsyncStorage,
   lockScreenWidget: createLockScreenWidget(NativeLockScreenWidget),
@@ -68,11 +67,17 @@ const store = launchStore({
   systemMonitor: createSystemMonitor(AppState, Localize, NativeTimeZoneCache),
 });
 
+/** @param {import('./src/components/platformComponents').GradientProps} props */
+function PhoneGradient(props) {
+  return <LinearGradient {...props} />;
+}
+
 const platformComponents = {
-  Gradient: LinearGradient,
+  Gradient: PhoneGradient,
   TimePicker: createTimePicker(DateTimePicker),
 };
 
+/** @param {{initialUrl?: string}} props */
 function PhoneApp({initialUrl}) {
   return (
     <App

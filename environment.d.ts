@@ -1,0 +1,2 @@
+// babel.config.js inlines this setting.
+declare const process: {env: {SOUND_HOST: string}};
