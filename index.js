@@ -1,3 +1,4 @@
+// @ts-check
 import * as Notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
